@@ -1,0 +1,4 @@
+export * from './appMark';
+export * from './metrics';
+export * from './themes';
+export * from './typography';
