@@ -35,7 +35,9 @@ interface LineChartProps {
 
 function formatSummary({ label, values }: ChartSeries, formatValue: (value: number) => string): string {
   const extent = getExtent(values);
-  return extent ? `${label}: from ${formatValue(extent.min)} to ${formatValue(extent.max)}` : `${label}: no data`;
+  return extent
+    ? `${label}: from ${formatValue(extent.min)} to ${formatValue(extent.max)}`
+    : `${label}: no data`;
 }
 
 function MarkerLabel({ fraction, color, label, width }: ChartMarker & { width: number }) {
@@ -47,7 +49,16 @@ function MarkerLabel({ fraction, color, label, width }: ChartMarker & { width: n
   );
 }
 
-export function LineChart({ series, unit, formatValue, formatTime, rangeIncludes = [], markers = [], limit, height = 80 }: LineChartProps) {
+export function LineChart({
+  series,
+  unit,
+  formatValue,
+  formatTime,
+  rangeIncludes = [],
+  markers = [],
+  limit,
+  height = 80,
+}: LineChartProps) {
   const { colors, tones } = useTheme();
   const axisStyle = { width: AXIS_WIDTH * useWindowDimensions().fontScale };
   const [width, handleLayout] = useLayoutWidth();
@@ -60,7 +71,12 @@ export function LineChart({ series, unit, formatValue, formatTime, rangeIncludes
   };
 
   return (
-    <View accessible role="img" aria-label={series.map((entry) => formatSummary(entry, formatValue)).join('. ')} style={styles.chart}>
+    <View
+      accessible
+      role="img"
+      aria-label={series.map((entry) => formatSummary(entry, formatValue)).join('. ')}
+      style={styles.chart}
+    >
       <View style={styles.row}>
         <View onLayout={handleLayout} style={[styles.plot, { height }]}>
           <PlotCanvas width={width} height={height}>
@@ -68,14 +84,33 @@ export function LineChart({ series, unit, formatValue, formatTime, rangeIncludes
               <Line key={index} {...getHorizontalLine(tick)} stroke={colors.border} />
             ))}
             {series.map(({ label, values, color }) => (
-              <SeriesShape key={label} values={values} range={range} color={color} width={width} height={height} />
+              <SeriesShape
+                key={label}
+                values={values}
+                range={range}
+                color={color}
+                width={width}
+                height={height}
+              />
             ))}
-            {limit !== undefined && <Line {...getHorizontalLine(limit)} stroke={tones.danger} strokeDasharray={DASH_PATTERN} />}
+            {limit !== undefined && (
+              <Line {...getHorizontalLine(limit)} stroke={tones.danger} strokeDasharray={DASH_PATTERN} />
+            )}
             {markers.map(({ fraction, color }, index) => (
-              <Line key={index} x1={fraction * width} x2={fraction * width} y1={0} y2={height} stroke={color} strokeDasharray={DASH_PATTERN} />
+              <Line
+                key={index}
+                x1={fraction * width}
+                x2={fraction * width}
+                y1={0}
+                y2={height}
+                stroke={color}
+                strokeDasharray={DASH_PATTERN}
+              />
             ))}
           </PlotCanvas>
-          {markers.map((marker, index) => marker.label && <MarkerLabel key={index} {...marker} width={width} />)}
+          {markers.map(
+            (marker, index) => marker.label && <MarkerLabel key={index} {...marker} width={width} />,
+          )}
           <TouchReadout series={series} width={width} formatValue={formatValue} formatTime={formatTime} />
         </View>
         <View style={[styles.ticks, axisStyle]}>
@@ -108,7 +143,11 @@ const styles = StyleSheet.create({
   chart: { gap: 6, paddingTop: SPACING.xs },
   row: { flexDirection: 'row', gap: 2 },
   plot: { flex: 1 },
-  ticks: { alignItems: 'flex-end', justifyContent: 'space-between', marginVertical: -TEXT_STYLES.meta.lineHeight / 2 },
+  ticks: {
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    marginVertical: -TEXT_STYLES.meta.lineHeight / 2,
+  },
   timeAxis: { flex: 1, flexDirection: 'row', justifyContent: 'space-between' },
   unit: { textAlign: 'right' },
   markerLabel: { position: 'absolute', bottom: SPACING.xs, paddingHorizontal: SPACING.xs },

@@ -23,7 +23,14 @@ export function SeriesShape({ values, range, color, width, height }: SeriesShape
         </LinearGradient>
       </Defs>
       <Path d={area} fill={`url(#${gradientId})`} />
-      <Path d={line} fill="none" stroke={color} strokeWidth={1.75} strokeLinecap="round" strokeLinejoin="round" />
+      <Path
+        d={line}
+        fill="none"
+        stroke={color}
+        strokeWidth={1.75}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
     </>
   );
 }

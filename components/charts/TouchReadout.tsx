@@ -51,7 +51,12 @@ export function TouchReadout({ series, width, formatValue, formatTime }: TouchRe
     >
       {index !== null && (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <View style={[styles.cursor, { left: getPlotX(index, valueCount, width), backgroundColor: colors.muted }]} />
+          <View
+            style={[
+              styles.cursor,
+              { left: getPlotX(index, valueCount, width), backgroundColor: colors.muted },
+            ]}
+          />
           <View
             style={[
               styles.tooltip,
@@ -61,7 +66,10 @@ export function TouchReadout({ series, width, formatValue, formatTime }: TouchRe
           >
             <AppText variant="metaStrong">{formatTime(index)}</AppText>
             {series.map((entry) => (
-              <Legend key={entry.label} entries={[{ color: entry.color, label: formatSeriesValue(entry, index) }]} />
+              <Legend
+                key={entry.label}
+                entries={[{ color: entry.color, label: formatSeriesValue(entry, index) }]}
+              />
             ))}
           </View>
         </View>
@@ -74,7 +82,14 @@ const styles = StyleSheet.create({
   // `locationX` is relative to the touched view, so the cursor and tooltip must not receive touches.
   overlay: { pointerEvents: 'none' },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 1 },
-  tooltip: { position: 'absolute', top: 0, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderWidth: 1, borderRadius: RADII.badge },
+  tooltip: {
+    position: 'absolute',
+    top: 0,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADII.badge,
+  },
   tooltipLeft: { left: 0 },
   tooltipRight: { right: 0 },
 });

@@ -38,7 +38,10 @@ describe('getAxisRange', () => {
   });
 
   it('holds every value', () => {
-    const valuesArbitrary = fc.array(fc.integer({ min: -1e9, max: 1e9 }).map((value) => value / 8), { minLength: 1 });
+    const valuesArbitrary = fc.array(
+      fc.integer({ min: -1e9, max: 1e9 }).map((value) => value / 8),
+      { minLength: 1 },
+    );
     fc.assert(
       fc.property(valuesArbitrary, (values) => {
         const { min, max } = getAxisRange(values);

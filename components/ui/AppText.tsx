@@ -13,7 +13,15 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-export function AppText({ variant = 'body', isMuted, color, isNumeric, isCentered, style, ...textProps }: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  isMuted,
+  color,
+  isNumeric,
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps) {
   const { colors } = useTheme();
   return (
     <Text

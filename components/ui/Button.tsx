@@ -1,6 +1,13 @@
 import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { DISABLED_OPACITY, PRESSED_OPACITY, RADII, SPACING, TOUCH_TARGET, type Theme } from '@/constants/design';
+import {
+  DISABLED_OPACITY,
+  PRESSED_OPACITY,
+  RADII,
+  SPACING,
+  TOUCH_TARGET,
+  type Theme,
+} from '@/constants/design';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { AppText } from './AppText';
@@ -27,13 +34,26 @@ function getVariantColors(variant: ButtonVariant, { colors, toneTexts, scheme }:
     case 'danger':
       return { fill: colors.dangerButton, border: colors.dangerButton, text: colors.onButton };
     case 'secondary':
-      return { fill: scheme === 'dark' ? colors.card : colors.inset, border: colors.border, text: colors.text };
+      return {
+        fill: scheme === 'dark' ? colors.card : colors.inset,
+        border: colors.border,
+        text: colors.text,
+      };
     case 'text':
       return { fill: 'transparent', border: 'transparent', text: toneTexts.accent };
   }
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isDisabled, isBusy, accessibilityLabel, style }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled,
+  isBusy,
+  accessibilityLabel,
+  style,
+}: ButtonProps) {
   const { fill, border, text } = getVariantColors(variant, useTheme());
   return (
     <Pressable

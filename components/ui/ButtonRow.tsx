@@ -6,7 +6,9 @@ import { SPACING } from '@/constants/design';
 /** Buttons side by side with equal widths. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
-    <View style={styles.row}>{Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}</View>
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
   );
 }
 

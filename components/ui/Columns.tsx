@@ -12,7 +12,10 @@ export function Columns({ children }: { children: ReactNode }) {
   const isWide = useIsWideLayout();
   return (
     <View style={[styles.stack, isWide && styles.row]}>
-      {Children.map(children, (child) => child && <View style={[styles.stack, isWide && styles.column]}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.stack, isWide && styles.column]}>{child}</View>,
+      )}
     </View>
   );
 }

@@ -21,11 +21,27 @@ interface ConfirmDialogProps {
   onCancel: () => void;
 }
 
-export function ConfirmDialog({ isOpen, title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, isBusy, onConfirm, onCancel }: ConfirmDialogProps) {
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  isBusy,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps) {
   const { colors } = useTheme();
   if (!isOpen) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onCancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onCancel}
+    >
       <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <Pressable aria-hidden focusable={false} onPress={onCancel} style={StyleSheet.absoluteFill} />
         <Card role="alertdialog" aria-label={title} style={styles.dialog}>
@@ -37,7 +53,12 @@ export function ConfirmDialog({ isOpen, title, message, confirmLabel, cancelLabe
           </ScrollView>
           <ButtonRow>
             <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-            <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} isBusy={isBusy} onPress={onConfirm} />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isBusy={isBusy}
+              onPress={onConfirm}
+            />
           </ButtonRow>
         </Card>
       </View>

@@ -16,7 +16,12 @@ export function InputBox({ leading, trailing, isInvalid, onBlur, ...inputProps }
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? tones.accent : colors.border;
   return (
-    <View style={[styles.box, { backgroundColor: colors.card, borderColor: isInvalid ? tones.danger : validBorderColor }]}>
+    <View
+      style={[
+        styles.box,
+        { backgroundColor: colors.card, borderColor: isInvalid ? tones.danger : validBorderColor },
+      ]}
+    >
       {leading}
       <TextInput
         placeholderTextColor={colors.muted}

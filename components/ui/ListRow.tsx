@@ -10,7 +10,8 @@ import { IconTile, type IconName } from './Icon';
 /** The layout and pressed state of every row. It is a plain view when it has no press handler. */
 export function RowContainer({ children, ...pressableProps }: PressableProps & { children: ReactNode }) {
   const { colors } = useTheme();
-  if (!pressableProps.onPress && !pressableProps.onLongPress) return <View style={styles.row}>{children}</View>;
+  if (!pressableProps.onPress && !pressableProps.onLongPress)
+    return <View style={styles.row}>{children}</View>;
   return (
     <Pressable
       role="button"
@@ -37,7 +38,17 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   isDimmed?: boolean;
 }
 
-export function ListRow({ title, subtitle, icon, tone = 'accent', leading, trailing, action, isDimmed, ...pressableProps }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone = 'accent',
+  leading,
+  trailing,
+  action,
+  isDimmed,
+  ...pressableProps
+}: ListRowProps) {
   const row = (
     <RowContainer {...pressableProps}>
       {leading ??

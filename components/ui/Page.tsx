@@ -47,7 +47,10 @@ export function Page({ footer, hasOwnScroll, isNarrow, children, ...headerProps 
         {hasOwnScroll ? (
           <View style={[columnStyle, styles.fill, styles.stack]}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[columnStyle, styles.scrollContent, styles.stack]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[columnStyle, styles.scrollContent, styles.stack]}
+          >
             {children}
           </ScrollView>
         )}

@@ -45,7 +45,13 @@ export function PageHeader({ title, subtitle, isPushed, headerRight }: PageHeade
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginVertical: SPACING.md },
+  header: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginVertical: SPACING.md,
+  },
   backButton: { marginLeft: -SPACING.md },
   titles: { flex: 1 },
 });

@@ -16,7 +16,11 @@ interface SegmentedTabsProps<Value> {
 export function SegmentedTabs<Value>({ label, options, value, onChange }: SegmentedTabsProps<Value>) {
   const { colors } = useTheme();
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor: colors.inset, borderColor: colors.border }]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.inset, borderColor: colors.border }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -27,7 +31,12 @@ export function SegmentedTabs<Value>({ label, options, value, onChange }: Segmen
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
           >
-            <View style={[styles.thumb, isSelected && { backgroundColor: colors.card, borderColor: colors.border }]}>
+            <View
+              style={[
+                styles.thumb,
+                isSelected && { backgroundColor: colors.card, borderColor: colors.border },
+              ]}
+            >
               <AppText variant={isSelected ? 'label' : 'caption'} isMuted={!isSelected} numberOfLines={1}>
                 {option.label}
               </AppText>

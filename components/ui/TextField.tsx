@@ -28,7 +28,12 @@ export function TextField({ label, error, hint, suffix, characterLimit, ...input
           {label}
         </AppText>
         {characterLimit !== undefined && (
-          <AppText variant="meta" isMuted isNumeric color={inputProps.value.length > characterLimit ? toneTexts.danger : undefined}>
+          <AppText
+            variant="meta"
+            isMuted
+            isNumeric
+            color={inputProps.value.length > characterLimit ? toneTexts.danger : undefined}
+          >
             {`${inputProps.value.length.toLocaleString('en-GB')} / ${characterLimit.toLocaleString('en-GB')}`}
           </AppText>
         )}

@@ -10,7 +10,11 @@ interface ToggleRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'isDi
   onChange: (isChecked: boolean) => void;
 }
 
-export function SwitchRow({ isChecked, onChange, ...rowProps }: ToggleRowProps & Pick<ListRowProps, 'icon' | 'tone'>) {
+export function SwitchRow({
+  isChecked,
+  onChange,
+  ...rowProps
+}: ToggleRowProps & Pick<ListRowProps, 'icon' | 'tone'>) {
   const { colors } = useTheme();
   return (
     <ListRow
@@ -31,7 +35,11 @@ export function SwitchRow({ isChecked, onChange, ...rowProps }: ToggleRowProps &
   );
 }
 
-export function CheckboxRow({ isChecked, onChange, ...rowProps }: ToggleRowProps & Pick<ListRowProps, 'trailing'>) {
+export function CheckboxRow({
+  isChecked,
+  onChange,
+  ...rowProps
+}: ToggleRowProps & Pick<ListRowProps, 'trailing'>) {
   const { tones } = useTheme();
   return (
     <ListRow

@@ -25,7 +25,12 @@ export function ValueRow({ label, caption, value, isUnavailable, ...pressablePro
           </AppText>
         ) : null}
       </View>
-      <AppText variant={isUnavailable ? 'body' : 'strong'} isMuted={isUnavailable} isNumeric style={styles.value}>
+      <AppText
+        variant={isUnavailable ? 'body' : 'strong'}
+        isMuted={isUnavailable}
+        isNumeric
+        style={styles.value}
+      >
         {value}
       </AppText>
     </RowContainer>

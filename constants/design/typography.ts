@@ -19,7 +19,13 @@ export const TEXT_STYLES = {
   caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   meta: { fontFamily: medium, fontSize: 11, lineHeight: 15 },
   metaStrong: { fontFamily: semibold, fontSize: 11, lineHeight: 15 },
-  overline: { fontFamily: medium, fontSize: 11, lineHeight: 15, letterSpacing: 0.7, textTransform: 'uppercase' },
+  overline: {
+    fontFamily: medium,
+    fontSize: 11,
+    lineHeight: 15,
+    letterSpacing: 0.7,
+    textTransform: 'uppercase',
+  },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -1,0 +1,1 @@
+export { RailLayout as default } from '@/components/shell/RailLayout';

@@ -1,0 +1,3 @@
+export function HealthSummaryCard() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { IntentLauncher } from '@/services/shortcuts/intentLauncher';
+
+export function createFakeIntentLauncher(_scenarios: ReadonlySet<string>): IntentLauncher {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { Services } from '@/services/createServices';
+
+export async function seedHistory(_services: Services, _scenarios: ReadonlySet<string>) {}

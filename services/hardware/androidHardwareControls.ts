@@ -1,0 +1,5 @@
+import type { HardwareControls } from './hardwareControls';
+
+export function createAndroidHardwareControls(): HardwareControls {
+  return {};
+}

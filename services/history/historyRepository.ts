@@ -1,0 +1,5 @@
+import type { Database } from '@/services/database/database';
+
+export function createHistoryRepository(_database: Database) {
+  return {};
+}

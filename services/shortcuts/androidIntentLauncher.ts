@@ -1,0 +1,5 @@
+import type { IntentLauncher } from './intentLauncher';
+
+export function createAndroidIntentLauncher(): IntentLauncher {
+  return {};
+}

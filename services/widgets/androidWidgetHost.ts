@@ -1,0 +1,5 @@
+import type { WidgetHost } from './widgetHost';
+
+export function createAndroidWidgetHost(): WidgetHost {
+  return {};
+}
