@@ -1,0 +1,19 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { importReport, type ImportResult } from '@/lib/reports/importReport';
+
+export function useImportReport() {
+  const { files, runs } = useServices();
+  const queryClient = useQueryClient();
+
+  /** Resolves to null if the user cancels the picker. Never rejects. */
+  return async function pickAndImportReport(): Promise<ImportResult | null> {
+    const result = await files.pickFile().then(
+      (file) => file && importReport(file, runs),
+      (): ImportResult => ({ status: 'unreadable' }),
+    );
+    if (result?.status === 'imported') await queryClient.invalidateQueries({ queryKey: ['runs'] });
+    return result;
+  };
+}

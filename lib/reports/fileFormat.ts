@@ -1,0 +1,9 @@
+export const REPORT_VERSION = 1;
+export const MAX_REPORT_BYTES = 10_000_000;
+
+/** A file that the user chose. Nothing has been read or copied yet. */
+export interface PickedFile {
+  /** Null when the file's provider does not report a size. */
+  sizeBytes: number | null;
+  readBytes(): Promise<Uint8Array>;
+}
