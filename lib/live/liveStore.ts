@@ -1,0 +1,61 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Clock } from '@/lib/platform/clock';
+import type { Sampler } from '@/lib/sampling/sampler';
+import type { Snapshot } from '@/lib/system/snapshot';
+
+import { appendSamples, createResumeSamples, type LiveSample } from './liveSamples';
+
+export interface LiveState {
+  /** The newest snapshot; null before the first tick. */
+  snapshot: Snapshot | null;
+  samples: readonly LiveSample[];
+}
+
+export type LiveStore = StoreApi<LiveState>;
+
+export function createLiveStore(initialState: LiveState = { snapshot: null, samples: [] }): LiveStore {
+  return createStore(() => initialState);
+}
+
+interface ConnectionDependencies {
+  sampler: Pick<Sampler, 'addListener' | 'addPauseListener'>;
+  clock: Clock;
+  getRefreshMs: () => number;
+}
+
+function getUptimeDeltaMs(previous: Snapshot, current: Snapshot): number {
+  const [previousS, currentS] = [previous.system.uptimeS, current.system.uptimeS];
+  return previousS === null || currentS === null ? 0 : (currentS - previousS) * 1000;
+}
+
+/** Writes each of the sampler's snapshots to `store` until the returned function is called. */
+export function connectLiveStore(store: LiveStore, { sampler, clock, getRefreshMs }: ConnectionDependencies) {
+  let previousTickMs = 0;
+  let wasPaused = false;
+
+  function createSamples(previous: Snapshot | null, snapshot: Snapshot, elapsedMs: number): LiveSample[] {
+    if (!previous) return [{ snapshot, intervalMs: getRefreshMs() }];
+    if (!wasPaused) return [{ snapshot, intervalMs: elapsedMs }];
+    // The monotonic clock stops in deep sleep; uptime does not.
+    const pauseMs = Math.max(elapsedMs, getUptimeDeltaMs(previous, snapshot));
+    return createResumeSamples(snapshot, pauseMs, getRefreshMs());
+  }
+
+  const removeListener = sampler.addListener((snapshot) => {
+    const tickMs = clock.getMonotonicMs();
+    const state = store.getState();
+    const added = createSamples(state.snapshot, snapshot, tickMs - previousTickMs);
+    previousTickMs = tickMs;
+    wasPaused = false;
+    store.setState({ snapshot, samples: appendSamples(state.samples, added) });
+  });
+  const removePauseListener = sampler.addPauseListener(() => {
+    wasPaused = true;
+  });
+
+  return () => {
+    removeListener();
+    removePauseListener();
+  };
+}
