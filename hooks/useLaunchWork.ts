@@ -8,10 +8,12 @@ import { useWidgetSync } from '@/hooks/widgets/useWidgetSync';
 
 /** The work that belongs to opening the app, as opposed to a headless widget update. Mount it once. */
 export function useLaunchWork() {
-  const { sampler, sampleRecorder, runController } = useServices();
+  const { healthTracker, sampler, sampleRecorder, runController } = useServices();
   const queryClient = useQueryClient();
   const refreshMs = useSetting('refreshMs');
   const startSampler = useEffectEvent(() => sampler.start(refreshMs));
+
+  useEffect(() => healthTracker.startTracking(), [healthTracker]);
 
   useEffect(() => {
     startSampler();

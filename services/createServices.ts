@@ -1,8 +1,10 @@
 import { createRunController } from '@/lib/benchmark/runController';
+import { createHealthTracker } from '@/lib/health/healthTracker';
 import { createSampler } from '@/lib/sampling/sampler';
 import { createSampleRecorder } from '@/lib/sampling/sampleRecorder';
 
 import { createDatabase } from './database/database';
+import { recordCapture } from './diagnostics/recordCapture';
 import { createHistoryRepository } from './history/historyRepository';
 import type { Platform } from './platform/platform';
 import { createReportRepository } from './reports/reportRepository';
@@ -24,10 +26,10 @@ export function createServices({ benchmarkEngine, deviceModule, sqlDriver, ...pl
   return {
     ...platform,
     database,
-    deviceModule,
     runs,
     sampler,
     systemSource,
+    healthTracker: createHealthTracker({ sampler, clock }),
     history: createHistoryRepository(database),
     reports: createReportRepository(database),
     runController: createRunController({
@@ -43,6 +45,7 @@ export function createServices({ benchmarkEngine, deviceModule, sqlDriver, ...pl
     shortcuts: createShortcutRepository(database),
     testResults: createTestResultRepository(database),
     widgets: createWidgetRepository(database),
+    recordCapture: () => recordCapture(deviceModule, clock),
   };
 }
 
