@@ -67,9 +67,11 @@ export function groupClusters(
     cluster.coreIndexes.push(coreIndex);
     clusters.set(key, cluster);
   });
-  const result = [...clusters.values()];
+  const [firstCluster, ...otherClusters] = clusters.values();
+  if (!firstCluster) return [];
+  if (otherClusters.length > 0) return [firstCluster, ...otherClusters];
+  // With nothing to compare, one cluster would claim that all cores are alike.
+  if (firstCluster.maxFreqMHz === null) return firstCluster.coreName === null ? [] : [firstCluster];
   // A shared cpuinfo block names every core only when the cores are known to be alike.
-  const [onlyCluster] = result;
-  if (result.length === 1 && onlyCluster?.maxFreqMHz) onlyCluster.coreName ??= sharedCoreName;
-  return result;
+  return [{ ...firstCluster, coreName: firstCluster.coreName ?? sharedCoreName }];
 }

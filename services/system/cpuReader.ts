@@ -25,6 +25,8 @@ import { cacheResult } from './cacheResult';
 type ReadFiles = DeviceModule['readFiles'];
 
 const STATIC_FILE_NAMES = ['cpuinfo_min_freq', 'cpuinfo_max_freq', 'related_cpus'];
+/** A core can go offline again before its static files are read, or never publish them. */
+const MAX_DESCRIBE_ATTEMPTS = 3;
 /** The order of each core's entries in `livePaths`. */
 const LIVE_FILES = { freq: 0, governor: 1, online: 2, count: 3 };
 
@@ -61,14 +63,13 @@ async function loadTopology(readFiles: ReadFiles, readBuild: () => Promise<RawBu
     getCpufreqPath(id, 'scaling_governor'),
     getCoreOnlinePath(id),
   ]);
+  const undescribedCores = cores.filter(({ id, maxFreqMHz }) => maxFreqMHz === null || !cpuinfo.coreIds.includes(id));
   return {
     cores,
     identity: getChipIdentity(cpuinfo, build),
     clusters: groupClusters(cores, cpuinfo.sharedCoreName),
-    /** Cores that may have been offline when their static values were read. */
-    undescribedCores: new Set(
-      cores.filter(({ id, maxFreqMHz }) => maxFreqMHz === null || !cpuinfo.coreIds.includes(id)),
-    ),
+    /** Attempts left for each core that may have been offline when its static values were read. */
+    describeAttempts: new Map(undescribedCores.map((core) => [core, MAX_DESCRIBE_ATTEMPTS])),
     livePaths: [PROC_STAT_PATH, CPU_ONLINE_PATH, ...corePaths],
   };
 }
@@ -83,7 +84,11 @@ async function describeOnlineCores(
   const [cpuinfoText] = await readFiles([CPUINFO_PATH], false);
   const cpuinfo = parseCpuinfo(cpuinfoText);
   await describeCores(readFiles, onlineCores, cpuinfo);
-  onlineCores.forEach((core) => topology.undescribedCores.delete(core));
+  for (const core of onlineCores) {
+    const attemptsLeft = (topology.describeAttempts.get(core) ?? 1) - 1;
+    if (core.maxFreqMHz !== null || attemptsLeft === 0) topology.describeAttempts.delete(core);
+    else topology.describeAttempts.set(core, attemptsLeft);
+  }
   topology.clusters = groupClusters(topology.cores, cpuinfo.sharedCoreName);
 }
 
@@ -96,7 +101,7 @@ export function createCpuReaderFactory(readFiles: ReadFiles, readBuild: () => Pr
 
     return async function readCpu(): Promise<Cpu> {
       const topology = await getTopology();
-      const { cores, undescribedCores } = topology;
+      const { cores, describeAttempts } = topology;
       const [statText, onlineText, ...coreContents] = await readFiles(topology.livePaths, true);
       const getCoreFile = (coreIndex: number, offset: number) =>
         coreContents[coreIndex * LIVE_FILES.count + offset];
@@ -112,7 +117,7 @@ export function createCpuReaderFactory(readFiles: ReadFiles, readBuild: () => Pr
         freqMHz[index] !== null && (onlineIds?.includes(core.id) ?? true);
 
       const newOnlineCores = cores.filter(
-        (core, index) => undescribedCores.has(core) && isRunning(core, index),
+        (core, index) => describeAttempts.has(core) && isRunning(core, index),
       );
       if (newOnlineCores.length > 0) await describeOnlineCores(readFiles, topology, newOnlineCores);
 
