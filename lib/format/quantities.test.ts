@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 
@@ -52,14 +52,19 @@ test('the Fahrenheit and Celsius scales meet at -40', () => {
 
 test('formatInteger agrees with Intl', () => {
   fc.assert(
-    fc.property(fc.maxSafeInteger(), (value) => formatters.formatInteger(value) === value.toLocaleString('en-GB')),
+    fc.property(
+      fc.maxSafeInteger(),
+      (value) => formatters.formatInteger(value) === value.toLocaleString('en-GB'),
+    ),
     PROPERTY_OPTIONS,
   );
 });
 
 test('formatBytes never shows more than three significant digits', () => {
   fc.assert(
-    fc.property(fc.maxSafeNat(), (value) => /^(\d{1,3}|\d{1,2}\.\d) [kMGTP]?B$/.test(formatters.formatBytes(value))),
+    fc.property(fc.maxSafeNat(), (value) =>
+      /^(\d{1,3}|\d{1,2}\.\d) [kMGTP]?B$/.test(formatters.formatBytes(value)),
+    ),
     PROPERTY_OPTIONS,
   );
 });

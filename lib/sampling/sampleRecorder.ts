@@ -7,6 +7,7 @@ import {
   type MetricSample,
   SAMPLE_INTERVAL_MS,
   SAMPLE_KINDS,
+  SAMPLE_RETENTION_MS,
   type SampleKind,
   type SampleRepository,
 } from './samples';
@@ -87,8 +88,11 @@ export function createSampleRecorder({ sampler, repository, clock }: RecorderDep
     const currentTs = getIntervalTs();
     const finishedTimestamps = [...intervals.keys()].filter((ts) => ts !== currentTs);
     const samples: MetricSample[] = [];
+    // A shift that is still pending will also move these rows.
     intervals.forEach((accumulators, ts) =>
-      accumulators.forEach(({ sum, count }, kind) => samples.push({ ts, kind, value: sum / count })),
+      accumulators.forEach(({ sum, count }, kind) =>
+        samples.push({ ts: ts - pendingShiftMs, kind, value: sum / count }),
+      ),
     );
     if (samples.length > 0) await repository.insertSamples(samples);
     finishedTimestamps.forEach((ts) => writtenIntervals.delete(ts));
@@ -121,6 +125,8 @@ export function createSampleRecorder({ sampler, repository, clock }: RecorderDep
   function requestPrune() {
     isPruneDue = true;
     lastPruneWallTimeMs = clock.getWallTimeMs();
+    // An interval from before a long pause would otherwise be written again after the prune.
+    intervals = new Map([...intervals].filter(([ts]) => ts >= lastPruneWallTimeMs - SAMPLE_RETENTION_MS));
     void flushSamples();
   }
 

@@ -8,27 +8,40 @@ const MAX_VALUE_AGE_MS = 10_000;
 
 /** The last value of each section, read with at most one read in flight per section. */
 export function createSectionCache(clock: Clock) {
-  const pendingNames = new Set<SectionName>();
   const values = { ...EMPTY_SECTIONS };
-  let readStartsMs = new Map<SectionName, number>();
+  const readStartsMs = new Map<SectionName, number>();
+  const pendingReads = new Map<SectionName, { generation: number; completion: Promise<void> }>();
+  /** Incremented by `invalidateSections`. The result of an earlier generation's read is discarded. */
+  let currentGeneration = 0;
 
-  async function refreshSection<Name extends SectionName>(readers: SectionReaders, name: Name) {
-    // Captured now, so that a read which outlives `invalidateSections` does not make its value current.
-    const currentReadStartsMs = readStartsMs;
+  async function readSection<Name extends SectionName>(
+    readers: SectionReaders,
+    name: Name,
+    generation: number,
+  ) {
+    const earlierRead = pendingReads.get(name);
+    if (earlierRead) await earlierRead.completion;
+    if (generation !== currentGeneration) return;
     const startMs = clock.getMonotonicMs();
-    pendingNames.add(name);
     const value = await readers[name]();
-    pendingNames.delete(name);
+    if (generation !== currentGeneration) return;
     // An unchanged section keeps its identity, so its subscribers do not render again.
     if (!isDeepEqual(values[name], value)) values[name] = value;
-    currentReadStartsMs.set(name, startMs);
+    readStartsMs.set(name, startMs);
+    pendingReads.delete(name);
   }
 
   return {
-    /** Reads each section that has no read in flight, and resolves when those reads have finished. */
+    /** Reads each section that has no current read in flight, and resolves when those reads have finished. */
     async refreshSections(readers: SectionReaders): Promise<void> {
-      const idleNames = SECTION_NAMES.filter((name) => !pendingNames.has(name));
-      await Promise.all(idleNames.map((name) => refreshSection(readers, name)));
+      const generation = currentGeneration;
+      const idleNames = SECTION_NAMES.filter((name) => pendingReads.get(name)?.generation !== generation);
+      const completions = idleNames.map((name) => {
+        const completion = readSection(readers, name, generation);
+        pendingReads.set(name, { generation, completion });
+        return completion;
+      });
+      await Promise.all(completions);
     },
     /** A section with no value from the last MAX_VALUE_AGE_MS is empty. */
     getSections(): Sections {
@@ -41,7 +54,8 @@ export function createSectionCache(clock: Clock) {
       return sections;
     },
     invalidateSections(): void {
-      readStartsMs = new Map();
+      currentGeneration += 1;
+      readStartsMs.clear();
     },
   };
 }

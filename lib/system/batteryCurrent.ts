@@ -8,6 +8,7 @@ const MIN_AWAKE_CURRENT_MA = 20;
 const MAX_DISCHARGE_CURRENT_MA = 10_000;
 /** From this level a charger can taper or hold, and a real current of a few hundred µA occurs. */
 const TAPER_START_PCT = 80;
+const SIGN_SCORE_DECAY = 0.95;
 
 /**
  * Returns a converter of CURRENT_NOW to mA, positive while charging. Android specifies µA with that sign,
@@ -15,7 +16,8 @@ const TAPER_START_PCT = 80;
  */
 export function createCurrentConverter() {
   let unitsPerMA: number | null = null;
-  let hasStandardSign = false;
+  /** Positive when most recent readings on battery had the specified sign. */
+  let standardSignScore = 0;
 
   return function convertCurrent(
     rawValue: number | null | undefined,
@@ -34,7 +36,8 @@ export function createCurrentConverter() {
     const isPlausibleInMA = magnitude >= MIN_AWAKE_CURRENT_MA;
     if (magnitude > MAX_CURRENT_MA) unitsPerMA = 1000;
     else if (isOnBattery && isPlausibleInMA && magnitude <= MAX_DISCHARGE_CURRENT_MA) unitsPerMA ??= 1;
-    if (isOnBattery) hasStandardSign = raw < 0;
+    // A score, not the last reading: the current reverses a moment before the broadcast reports a charger.
+    if (isOnBattery) standardSignScore = SIGN_SCORE_DECAY * standardSignScore - Math.sign(raw);
     const isBulkCharging = status === 'charging' && pct !== null && pct < TAPER_START_PCT;
     const divisor = unitsPerMA ?? (isBulkCharging && isPlausibleInMA ? 1 : null);
     if (divisor === null) return null;
@@ -43,7 +46,7 @@ export function createCurrentConverter() {
     if (magnitudeMA === 0) return 0;
     if (isOnBattery || status === 'discharging') return -magnitudeMA;
     // A weak charger leaves the status at "charging" while the battery drains; only the raw sign shows that.
-    if (hasStandardSign) return Math.sign(raw) * magnitudeMA;
+    if (standardSignScore > 0) return Math.sign(raw) * magnitudeMA;
     return status === 'charging' || status === 'full' ? magnitudeMA : null;
   };
 }

@@ -1,11 +1,13 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 
 import { computeLoadPct, estimateLoadPct, parseProcStat } from './cpuLoad';
 
 test('iowait counts as idle, and guest time is not counted twice', () => {
-  expect(parseProcStat('cpu  9 9 9 9\ncpu2 10 0 10 70 10 0 0 0 5 5\n')).toEqual(new Map([[2, { idle: 80, total: 100 }]]));
+  expect(parseProcStat('cpu  9 9 9 9\ncpu2 10 0 10 70 10 0 0 0 5 5\n')).toEqual(
+    new Map([[2, { idle: 80, total: 100 }]]),
+  );
 });
 
 test('content without a core line is unreadable', () => {

@@ -4,7 +4,12 @@ import { getDeviceLabel, getGroupTemperatures, getMeanLoadPct, getPrimaryTempera
 import { getSensorGroup } from './sensorNames';
 
 function createTemps(tempsC: Record<string, number>) {
-  return Object.entries(tempsC).map(([sensor, c]) => ({ sensor, c, id: sensor, group: getSensorGroup(sensor) }));
+  return Object.entries(tempsC).map(([sensor, c]) => ({
+    sensor,
+    c,
+    id: sensor,
+    group: getSensorGroup(sensor),
+  }));
 }
 
 test('the mean load omits offline cores', () => {
@@ -21,7 +26,11 @@ test('the primary temperature is the hottest CPU zone, even when another zone is
 });
 
 test('the primary temperature falls back to the battery', () => {
-  expect(getPrimaryTemperature(createSnapshot({ temps: null }))).toEqual({ label: 'Battery', sensor: 'battery', c: 30 });
+  expect(getPrimaryTemperature(createSnapshot({ temps: null }))).toEqual({
+    label: 'Battery',
+    sensor: 'battery',
+    c: 30,
+  });
 });
 
 test('there is no primary temperature without a sensor', () => {

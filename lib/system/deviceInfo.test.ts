@@ -10,9 +10,17 @@ test('HDR types are named, and an invalid one is omitted', () => {
 });
 
 test('the build placeholders "unknown" and "" are null', () => {
-  expect(convertSystemInfo({ manufacturer: 'unknown', securityPatch: '' }, null)).toMatchObject({ manufacturer: null, securityPatch: null });
+  expect(convertSystemInfo({ manufacturer: 'unknown', securityPatch: '' }, null)).toMatchObject({
+    manufacturer: null,
+    securityPatch: null,
+  });
 });
 
-test.each([[0, 'none'], [4, 'critical'], [-1, null], [7, null]])('thermal status %d is %s', (status, expected) => {
+test.each([
+  [0, 'none'],
+  [4, 'critical'],
+  [-1, null],
+  [7, null],
+])('thermal status %d is %s', (status, expected) => {
   expect(convertThermalStatus(status)).toBe(expected);
 });

@@ -1,6 +1,11 @@
 import { createNetworkConverter, getNetworkType } from './network';
 
-const createInterface = (name: string, rxBytes: number) => ({ name, isVpn: name.startsWith('tun'), rxBytes, txBytes: 0 });
+const createInterface = (name: string, rxBytes: number) => ({
+  name,
+  isVpn: name.startsWith('tun'),
+  rxBytes,
+  txBytes: 0,
+});
 
 test.each([
   [{ transports: [1] }, 'wifi'],
@@ -13,7 +18,10 @@ test.each([
 });
 
 test('unsupported counters are null', () => {
-  expect(createNetworkConverter()({ rxBytes: -1, txBytes: -1 }, null, 0)).toMatchObject({ rxTotalBytes: null, txTotalBytes: null });
+  expect(createNetworkConverter()({ rxBytes: -1, txBytes: -1 }, null, 0)).toMatchObject({
+    rxTotalBytes: null,
+    txTotalBytes: null,
+  });
 });
 
 test('tunnel traffic is counted once', () => {
@@ -26,7 +34,9 @@ test('tunnel traffic is counted once', () => {
 test('an interface that two networks share is counted once', () => {
   const convertTraffic = createNetworkConverter();
   convertTraffic({}, [createInterface('rmnet0', 0)], 0);
-  expect(convertTraffic({}, [createInterface('rmnet0', 2000), createInterface('rmnet0', 2000)], 2000).rxBps).toBe(1000);
+  expect(
+    convertTraffic({}, [createInterface('rmnet0', 2000), createInterface('rmnet0', 2000)], 2000).rxBps,
+  ).toBe(1000);
 });
 
 test('the change from interface counters to totals gives no spike', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 
@@ -15,9 +15,12 @@ function convertSeries(sensor: string, rawValues: (number | string | null)[], bo
 }
 
 describe('zone types', () => {
-  test.each(['vbat', 'pm1-ibat-lvl0', 'pm1-bcl-lvl1', 'pm1-vph-lvl0', 'soc', 'socd', 'battery_cycle'])('%s is not a temperature', (sensor) => {
-    expect(createThermalZone(sensor, 0).typeRejection).toBe('not_temperature');
-  });
+  test.each(['vbat', 'pm1-ibat-lvl0', 'pm1-bcl-lvl1', 'pm1-vph-lvl0', 'soc', 'socd', 'battery_cycle'])(
+    '%s is not a temperature',
+    (sensor) => {
+      expect(createThermalZone(sensor, 0).typeRejection).toBe('not_temperature');
+    },
+  );
 
   test.each(['cpu-hw-trip-0', 'lmh-dcvs-01'])('%s is a constant', (sensor) => {
     expect(createThermalZone(sensor, 0).typeRejection).toBe('constant');
@@ -28,14 +31,20 @@ describe('zone types', () => {
   });
 
   test('zones of the same type have different ids', () => {
-    expect([createThermalZone('battery', 3).id, createThermalZone('battery', 9).id]).toEqual(['battery#3', 'battery#9']);
+    expect([createThermalZone('battery', 3).id, createThermalZone('battery', 9).id]).toEqual([
+      'battery#3',
+      'battery#9',
+    ]);
   });
 });
 
 describe('placeholders', () => {
-  test.each([-274_000, -273_000, -127_000, -40_960, -40_000, -12_700, -40, 0])('%d is a placeholder', (raw) => {
-    expect(convertSeries('xo_therm', [raw])).toEqual(['placeholder']);
-  });
+  test.each([-274_000, -273_000, -127_000, -40_960, -40_000, -12_700, -40, 0])(
+    '%d is a placeholder',
+    (raw) => {
+      expect(convertSeries('xo_therm', [raw])).toEqual(['placeholder']);
+    },
+  );
 
   test.each([null, '', 'Invalid argument'])('content %p is unreadable', (content) => {
     expect(convertSeries('cpu', [content])).toEqual(['unreadable']);
@@ -101,7 +110,9 @@ test('no series of readings gives a temperature outside -40 to 150 °C', () => {
   const rawValues = fc.array(fc.oneof(fc.integer(), fc.integer({ min: -2000, max: 2000 }), fc.string()));
   fc.assert(
     fc.property(sensors, rawValues, (sensor, series) =>
-      convertSeries(sensor, series).every((result) => typeof result === 'string' || (result! > -40 && result! <= 150)),
+      convertSeries(sensor, series).every(
+        (result) => typeof result === 'string' || (result! > -40 && result! <= 150),
+      ),
     ),
     PROPERTY_OPTIONS,
   );

@@ -1,10 +1,19 @@
 import type { RawBuild } from '@/lib/system/deviceModule';
-import { CPU_ONLINE_PATH, CPU_PRESENT_PATH, CPUINFO_PATH, getCoreOnlinePath, getCpufreqPath, PROC_STAT_PATH } from '@/lib/system/paths';
+import {
+  CPU_ONLINE_PATH,
+  CPU_PRESENT_PATH,
+  CPUINFO_PATH,
+  getCoreOnlinePath,
+  getCpufreqPath,
+  PROC_STAT_PATH,
+} from '@/lib/system/paths';
 
 import { createCpuReaderFactory } from './cpuReader';
 
 function createReader(files: Record<string, string>, build: RawBuild = {}) {
-  const readFiles = jest.fn(async (paths: readonly string[], _keepOpen: boolean) => paths.map((path) => files[path] ?? null));
+  const readFiles = jest.fn(async (paths: readonly string[], _keepOpen: boolean) =>
+    paths.map((path) => files[path] ?? null),
+  );
   return { readCpu: createCpuReaderFactory(readFiles, async () => build)(), readFiles };
 }
 
@@ -17,9 +26,14 @@ function createCoreFiles(coreId: number, freqMHz: number, maxFreqMHz: number, re
   };
 }
 
-const formatBlock = (coreId: number, part: string) => `processor\t: ${coreId}\nCPU implementer\t: 0x41\nCPU part\t: ${part}\n\n`;
+const formatBlock = (coreId: number, part: string) =>
+  `processor\t: ${coreId}\nCPU implementer\t: 0x41\nCPU part\t: ${part}\n\n`;
 const SHARED_BLOCK_CPUINFO = `Processor\t: AArch64\nprocessor\t: 0\n${formatBlock(1, '0xd08')}`;
-const TWO_CORES = { [CPU_PRESENT_PATH]: '0-1\n', ...createCoreFiles(0, 500, 2000), ...createCoreFiles(1, 1500, 3000) };
+const TWO_CORES = {
+  [CPU_PRESENT_PATH]: '0-1\n',
+  ...createCoreFiles(0, 500, 2000),
+  ...createCoreFiles(1, 1500, 3000),
+};
 
 test('load is estimated from the frequency when /proc/stat is unreadable', async () => {
   expect(await createReader(TWO_CORES).readCpu()).toMatchObject({ loadPct: [25, 50], loadEstimated: true });
@@ -48,13 +62,20 @@ test('a core outside the online list has no estimated load', async () => {
   expect((await readCpu()).loadPct).toEqual([25, null]);
 });
 
-test.each([[1, 2], [8, 8]])('with two cores in cpuinfo and %d from the runtime there are %d', async (processorCount, expected) => {
+test.each([
+  [1, 2],
+  [8, 8],
+])('with two cores in cpuinfo and %d from the runtime there are %d', async (processorCount, expected) => {
   const { readCpu } = createReader({ [CPUINFO_PATH]: SHARED_BLOCK_CPUINFO }, { processorCount });
   expect((await readCpu()).cores).toBe(expected);
 });
 
 test('a core that comes online later gets its name and limits', async () => {
-  const files = { [CPU_PRESENT_PATH]: '0-1\n', [CPUINFO_PATH]: formatBlock(0, '0xd03'), ...createCoreFiles(0, 500, 2000) };
+  const files = {
+    [CPU_PRESENT_PATH]: '0-1\n',
+    [CPUINFO_PATH]: formatBlock(0, '0xd03'),
+    ...createCoreFiles(0, 500, 2000),
+  };
   const { readCpu } = createReader(files);
   await readCpu();
   Object.assign(files, createCoreFiles(1, 1500, 3000), { [CPUINFO_PATH]: formatBlock(1, '0xd09') });
@@ -65,13 +86,21 @@ test('a core that comes online later gets its name and limits', async () => {
 });
 
 test('static files that never become readable are retried only three times', async () => {
-  const { readCpu, readFiles } = createReader({ [CPU_PRESENT_PATH]: '0\n', [getCpufreqPath(0, 'scaling_cur_freq')]: '500000\n' });
+  const { readCpu, readFiles } = createReader({
+    [CPU_PRESENT_PATH]: '0\n',
+    [getCpufreqPath(0, 'scaling_cur_freq')]: '500000\n',
+  });
   for (let tick = 0; tick < 10; tick += 1) await readCpu();
-  expect(readFiles.mock.calls.filter(([paths]) => paths.includes(getCpufreqPath(0, 'cpuinfo_max_freq')))).toHaveLength(4);
+  expect(
+    readFiles.mock.calls.filter(([paths]) => paths.includes(getCpufreqPath(0, 'cpuinfo_max_freq'))),
+  ).toHaveLength(4);
 });
 
 test('an offline core joins the cluster that shares its clock', async () => {
-  const { readCpu } = createReader({ [CPU_PRESENT_PATH]: '0-2\n', ...createCoreFiles(0, 500, 2000, '0 1 2') });
+  const { readCpu } = createReader({
+    [CPU_PRESENT_PATH]: '0-2\n',
+    ...createCoreFiles(0, 500, 2000, '0 1 2'),
+  });
   expect((await readCpu()).clusters).toMatchObject([{ coreIndexes: [0, 1, 2], maxFreqMHz: 2000 }]);
 });
 
@@ -81,7 +110,10 @@ test('a shared cpuinfo block names no core when the clusters differ', async () =
 });
 
 test('a shared cpuinfo block names the only cluster', async () => {
-  const { readCpu } = createReader({ [CPUINFO_PATH]: SHARED_BLOCK_CPUINFO, ...createCoreFiles(0, 500, 2000, '0 1') });
+  const { readCpu } = createReader({
+    [CPUINFO_PATH]: SHARED_BLOCK_CPUINFO,
+    ...createCoreFiles(0, 500, 2000, '0 1'),
+  });
   expect((await readCpu()).clusters).toMatchObject([{ coreName: 'Cortex-A72' }]);
 });
 

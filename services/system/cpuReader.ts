@@ -63,7 +63,9 @@ async function loadTopology(readFiles: ReadFiles, readBuild: () => Promise<RawBu
     getCpufreqPath(id, 'scaling_governor'),
     getCoreOnlinePath(id),
   ]);
-  const undescribedCores = cores.filter(({ id, maxFreqMHz }) => maxFreqMHz === null || !cpuinfo.coreIds.includes(id));
+  const undescribedCores = cores.filter(
+    ({ id, maxFreqMHz }) => maxFreqMHz === null || !cpuinfo.coreIds.includes(id),
+  );
   return {
     cores,
     identity: getChipIdentity(cpuinfo, build),

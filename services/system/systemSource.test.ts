@@ -23,14 +23,25 @@ function failEveryMethod({ state, ...methods }: FakeDevice, fault: 'throw' | 'ha
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test.each(['exact-load', 'restricted', 'overheating', 'findings', 'many-sensors'])('the %s phone gives a valid snapshot', async (scenario) => {
-  const snapshot = await runToCompletion(createSource(scenario).source.readSnapshot());
-  expect(snapshotSchema.parse(snapshot)).toEqual(snapshot);
-});
+test.each(['exact-load', 'restricted', 'overheating', 'findings', 'many-sensors'])(
+  'the %s phone gives a valid snapshot',
+  async (scenario) => {
+    const snapshot = await runToCompletion(createSource(scenario).source.readSnapshot());
+    expect(snapshotSchema.parse(snapshot)).toEqual(snapshot);
+  },
+);
 
 test('a fresh snapshot has measured load and every rate', async () => {
-  const { cpu, net, storageActivity } = await runToCompletion(createSource('exact-load').source.readSnapshot());
-  expect([...cpu.loadPct, net.rxBps, net.txBps, storageActivity.readBps, storageActivity.writeBps]).not.toContain(null);
+  const { cpu, net, storageActivity } = await runToCompletion(
+    createSource('exact-load').source.readSnapshot(),
+  );
+  expect([
+    ...cpu.loadPct,
+    net.rxBps,
+    net.txBps,
+    storageActivity.readBps,
+    storageActivity.writeBps,
+  ]).not.toContain(null);
 });
 
 test('a fresh read leaves the baseline of the periodic readers unchanged', async () => {
@@ -44,11 +55,17 @@ test('a fresh read leaves the baseline of the periodic readers unchanged', async
   expect((await readers.cpu()).loadPct[0]).toBe(50);
 });
 
-test.each(['throw', 'hang'] as const)('every section is empty when every native method has the fault "%s"', async (fault) => {
-  const { source, device } = createSource();
-  failEveryMethod(device, fault);
-  expect(await runToCompletion(source.readSnapshot())).toEqual({ takenAt: expect.any(String), ...EMPTY_SECTIONS });
-});
+test.each(['throw', 'hang'] as const)(
+  'every section is empty when every native method has the fault "%s"',
+  async (fault) => {
+    const { source, device } = createSource();
+    failEveryMethod(device, fault);
+    expect(await runToCompletion(source.readSnapshot())).toEqual({
+      takenAt: expect.any(String),
+      ...EMPTY_SECTIONS,
+    });
+  },
+);
 
 test('static values are loaded after an earlier attempt failed', async () => {
   const { source, device, state } = createSource();
@@ -93,7 +110,12 @@ test('all 100 zones of a large device are read', async () => {
 
 test('diagnostics give the reason for each ignored zone', async () => {
   const { ignoredZones } = await createSource().source.readDiagnostics();
-  expect(ignoredZones.map(({ sensor, reason }) => `${sensor}: ${reason}`)).toEqual(['soc: not_temperature', 'vbat: not_temperature', 'cpu-hw-trip-0: constant', 'sdr0: placeholder']);
+  expect(ignoredZones.map(({ sensor, reason }) => `${sensor}: ${reason}`)).toEqual([
+    'soc: not_temperature',
+    'vbat: not_temperature',
+    'cpu-hw-trip-0: constant',
+    'sdr0: placeholder',
+  ]);
 });
 
 test('diagnostics list a denied file as unreadable', async () => {
@@ -102,7 +124,10 @@ test('diagnostics list a denied file as unreadable', async () => {
 });
 
 test('absent hardware is reported', async () => {
-  expect(await createSource('no-torch').source.readHardwarePresence()).toEqual({ hasTorch: false, hasVibrator: true });
+  expect(await createSource('no-torch').source.readHardwarePresence()).toEqual({
+    hasTorch: false,
+    hasVibrator: true,
+  });
 });
 
 test('hardware counts as present when its query fails', async () => {
