@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
 
 import { App } from '@/components/App';
+import { showToast } from '@/components/ui';
 import { createServices } from '@/services/createServices';
 import { expoPlatform } from '@/services/platform/expoPlatform';
 
@@ -12,9 +13,11 @@ import { createFakePlatform } from './fakes/platform';
 import { seedDatabase } from './seeds';
 
 const scenarios = new Set(new URLSearchParams(window.location.search).get('scenario')?.split(','));
+const fakePlatform = createFakePlatform(scenarios, expoPlatform.sqlDriver);
+fakePlatform.intents.addStartListener((targetName) => showToast(`Demo phone opened ${targetName}`));
 const services = createServices({
   ...expoPlatform,
-  ...createFakePlatform(scenarios, expoPlatform.sqlDriver),
+  ...fakePlatform,
   files: browserFileExchange,
   playLongPressHaptic: () => undefined,
 });

@@ -1,3 +1,22 @@
+import { router } from 'expo-router';
+
+import { Icon, ListRow, RowGroup, SkeletonRows } from '@/components/ui';
+import { useHealthSummary } from '@/hooks/health/useHealth';
+
+import { HEALTH_STYLES } from './healthStyles';
+
 export function HealthSummaryCard() {
-  return null;
+  const summary = useHealthSummary();
+  if (!summary) return <SkeletonRows rowCount={1} />;
+  return (
+    <RowGroup>
+      <ListRow
+        {...HEALTH_STYLES[summary.status]}
+        title={summary.title}
+        subtitle={summary.message}
+        trailing={<Icon name="chevron-right" />}
+        onPress={() => router.push('/health')}
+      />
+    </RowGroup>
+  );
 }
