@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type PressableProps } from 'react-native';
 
 import { AppText } from './AppText';
 import { RowContainer } from './ListRow';
 
-interface ValueRowProps {
+interface ValueRowProps extends Pick<
+  PressableProps,
+  'accessibilityActions' | 'accessibilityHint' | 'onAccessibilityAction'
+> {
   label: string;
   /** Smaller text under the label. */
   caption?: string;
@@ -11,12 +14,11 @@ interface ValueRowProps {
   /** Shows `value` muted, for "Not available". */
   isUnavailable?: boolean;
   onLongPress?: () => void;
-  accessibilityHint?: string;
 }
 
 export function ValueRow({ label, caption, value, isUnavailable, ...pressableProps }: ValueRowProps) {
   return (
-    <RowContainer aria-label={`${label}, ${value}`} {...pressableProps}>
+    <RowContainer aria-label={[label, value, caption].filter(Boolean).join(', ')} {...pressableProps}>
       <View style={styles.labels}>
         <AppText isMuted>{label}</AppText>
         {caption ? (
