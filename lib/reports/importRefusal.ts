@@ -16,7 +16,7 @@ const TYPE_NAMES: Record<string, string> = {
 };
 
 const FORMAT_NAMES: Record<string, string> = {
-  datetime: 'a time such as 2027-01-05T10:00:00Z',
+  datetime: 'a time with its zone, such as 2027-01-05T10:00:00Z',
   guid: 'a UUID',
 };
 
@@ -71,5 +71,6 @@ export function describeFieldIssue(issue: z.core.$ZodIssue, parentPath: Property
     if (typeof input === 'number') return `${subject} is ${input}, which is out of range.`;
     return `${subject} is ${issue.code === 'too_big' ? 'too long' : 'empty'}.`;
   }
-  return `${subject} is ${describeValue(input)}, but must be ${describeExpectation(issue) ?? 'another value'}.`;
+  const valueText = (typeof input === 'string' ? 'the text ' : '') + describeValue(input);
+  return `${subject} is ${valueText}, but must be ${describeExpectation(issue) ?? 'another value'}.`;
 }

@@ -5,24 +5,29 @@ import { type BenchmarkRun, benchmarkRunSchema } from '@/lib/benchmark/run';
 import { MAX_REPORT_BYTES, type PickedFile, REPORT_VERSION } from './fileFormat';
 import { describeFieldIssue, describeNewerVersion, describeOversize, REFUSAL_CAUSES } from './importRefusal';
 
+/** Gives UTC. A space before the time and an offset without a colon are accepted; no offset is ambiguous. */
+const timestampSchema = z
+  .string()
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((timestamp) => new Date(timestamp).toISOString())
+  // The conversion can move a time out of the years 0000 to 9999.
+  .pipe(z.iso.datetime());
+
 // An import stores only the runs, so the snapshot and the tests are not examined: another release or
 // tool may fill them with other fields and values.
 const envelopeSchema = z.object({
   version: z.literal(REPORT_VERSION),
   id: z.string(),
   title: z.string(),
-  createdAt: z.iso.datetime({ offset: true }),
+  createdAt: timestampSchema,
   sections: z.array(z.unknown()),
   deviceLabel: z.string(),
   snapshot: z.object({}),
   runs: z.array(z.unknown()),
 });
 
-const importedRunSchema = benchmarkRunSchema.extend({
-  startedAt: benchmarkRunSchema.shape.startedAt
-    .transform((timestamp) => new Date(timestamp).toISOString())
-    .pipe(z.iso.datetime()),
-});
+const importedRunSchema = benchmarkRunSchema.extend({ startedAt: timestampSchema });
 
 const versionSchema = z.object({ version: z.unknown().nonoptional() });
 

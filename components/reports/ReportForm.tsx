@@ -1,0 +1,125 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useController, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { Banner, Button, Columns, ConfirmDialog, Page, TextField } from '@/components/ui';
+import { useGenerateReport } from '@/hooks/reports/useGenerateReport';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import type { RunSummary } from '@/lib/benchmark/run';
+import {
+  DEFAULT_TITLE,
+  MAX_REPORT_NOTE_LENGTH,
+  MAX_TITLE_LENGTH,
+  type ReportDraft,
+  reportDraftSchema,
+} from '@/lib/reports/report';
+import type { ReportSection } from '@/lib/reports/sections';
+
+import { RunChoices } from './RunChoices';
+import { SectionToggles } from './SectionToggles';
+
+export const BUILDER_TITLE = 'New report';
+
+const SAVE_FAILURE = 'The report couldn’t be saved. If storage is full, free some space and try again.';
+
+interface ReportFormProps {
+  initialSections: ReportSection[];
+  preselectedRuns: RunSummary[];
+}
+
+export function ReportForm({ initialSections, preselectedRuns }: ReportFormProps) {
+  const { control, handleSubmit, formState } = useForm<ReportDraft>({
+    resolver: zodResolver(reportDraftSchema),
+    mode: 'onChange',
+    defaultValues: {
+      title: '',
+      note: '',
+      sections: initialSections,
+      runIds: preselectedRuns.map(({ id }) => id),
+    },
+  });
+  const title = useController({ control, name: 'title' }).field;
+  const note = useController({ control, name: 'note' }).field;
+  const sections = useController({ control, name: 'sections' }).field;
+  const runIds = useController({ control, name: 'runIds' }).field;
+  const { errors, submitCount } = formState;
+  const leaveGuard = useLeaveGuard(`${title.value}${note.value}`.trim() !== '');
+  const generation = useGenerateReport();
+
+  function openReport(id: string) {
+    leaveGuard.bypassGuard();
+    router.replace(`/reports/${id}`);
+  }
+
+  const [handleGenerate, isGenerating] = useSingleFlight(() => {
+    Keyboard.dismiss();
+    // This `onSuccess` is not called once the user has left. A failure is shown from `generation.isError`.
+    return handleSubmit((draft) =>
+      generation.mutateAsync(draft, { onSuccess: openReport }).catch(() => undefined),
+    )();
+  });
+
+  // The field with the error can be scrolled out of view, so the footer repeats it.
+  const textError =
+    submitCount > 0 && (errors.title ?? errors.note) && `The ${errors.title ? 'title' : 'note'} is too long`;
+  const problem =
+    errors.sections?.message ?? errors.runIds?.message ?? (textError || (generation.isError && SAVE_FAILURE));
+
+  return (
+    <Page
+      isPushed
+      title={BUILDER_TITLE}
+      footer={
+        <>
+          {problem ? <Banner tone="danger" message={problem} /> : null}
+          <Button
+            label={isGenerating ? 'Taking readings…' : 'Generate'}
+            accessibilityLabel="Generate"
+            isBusy={isGenerating}
+            onPress={handleGenerate}
+          />
+        </>
+      }
+    >
+      <Columns>
+        <>
+          <TextField
+            label="Title"
+            placeholder={DEFAULT_TITLE}
+            characterLimit={MAX_TITLE_LENGTH}
+            value={title.value}
+            error={errors.title?.message}
+            readOnly={isGenerating}
+            onChangeText={title.onChange}
+          />
+          <TextField
+            label="Note"
+            placeholder="What is wrong, and when does it happen?"
+            multiline
+            characterLimit={MAX_REPORT_NOTE_LENGTH}
+            value={note.value}
+            error={errors.note?.message}
+            readOnly={isGenerating}
+            onChangeText={note.onChange}
+          />
+          <SectionToggles sections={sections.value} onChange={sections.onChange} />
+        </>
+        {sections.value.includes('benchmarks') && (
+          <RunChoices preselectedRuns={preselectedRuns} runIds={runIds.value} onChange={runIds.onChange} />
+        )}
+      </Columns>
+      <ConfirmDialog
+        isOpen={leaveGuard.isAsking}
+        title="Discard this report?"
+        message="The title and note that you typed will be lost."
+        cancelLabel="Keep editing"
+        confirmLabel="Discard"
+        isDestructive
+        onConfirm={leaveGuard.confirmLeave}
+        onCancel={leaveGuard.cancelLeave}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,80 @@
+import { readFileSync } from 'node:fs';
+
+import type { Page } from 'playwright-core';
+
+import { createSampleReportId } from '@/dev/seeds/reports';
+import { generateReport, importFile } from '@/e2e/support/reportActions';
+import type { ScreenState } from '@/e2e/support/screenState';
+
+const LIST = { path: '/reports' };
+const BUILDER = { path: '/reports/new', scenario: 'populated' };
+const VIEWER = { path: `/reports/${createSampleReportId(0)}`, scenario: 'populated' };
+
+function scrollToHeading(name: string | RegExp) {
+  return (page: Page) =>
+    page
+      .getByRole('heading', { name, exact: true })
+      .first()
+      .evaluate((heading) => heading.scrollIntoView());
+}
+
+export const SCREEN_STATES: ScreenState[] = [
+  { name: 'reports-empty', ...LIST },
+  { name: 'reports-list', ...LIST, scenario: 'populated' },
+  { name: 'reports-unavailable', ...LIST, scenario: 'database-error' },
+  {
+    name: 'reports-imported',
+    ...LIST,
+    async prepare(page) {
+      await importFile(page, readFileSync('test/fixtures/report-version-1.json'));
+      await page.getByRole('button', { name: 'Compare' }).waitFor();
+    },
+  },
+  {
+    name: 'reports-refused',
+    ...LIST,
+    async prepare(page) {
+      await importFile(page, '{ "version": 2 }');
+      await page.getByText('Not a valid report').waitFor();
+    },
+  },
+  { name: 'report-builder', ...BUILDER },
+  {
+    name: 'report-builder-runs',
+    ...BUILDER,
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Show more runs' }).click();
+      await scrollToHeading(/^Benchmark runs/)(page);
+    },
+  },
+  { name: 'report-builder-no-runs', path: BUILDER.path, prepare: scrollToHeading(/^Benchmark runs/) },
+  {
+    name: 'report-builder-invalid',
+    ...BUILDER,
+    async prepare(page) {
+      await page.getByLabel('Title').fill('A long title. '.repeat(7));
+      await page.getByRole('button', { name: 'Turn all off' }).click();
+    },
+  },
+  {
+    name: 'report-builder-discard',
+    ...BUILDER,
+    ...LIST,
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Create a report' }).click();
+      await page.getByLabel('Title').fill('Ticket 5107');
+      await page.getByRole('button', { name: 'Back' }).click();
+    },
+  },
+  { name: 'report-viewer', ...VIEWER },
+  { name: 'report-viewer-benchmarks', ...VIEWER, prepare: scrollToHeading('Benchmarks') },
+  { name: 'report-viewer-stress', ...VIEWER, prepare: scrollToHeading('Stress Test') },
+  { name: 'report-viewer-findings', ...BUILDER, scenario: 'findings', prepare: generateReport },
+  { name: 'report-share', ...VIEWER, prepare: (page) => page.getByRole('button', { name: 'Share' }).click() },
+  {
+    name: 'report-delete',
+    ...VIEWER,
+    prepare: (page) => page.getByRole('button', { name: 'Delete report' }).click(),
+  },
+  { name: 'report-not-found', path: '/reports/unknown' },
+];

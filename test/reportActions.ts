@@ -1,0 +1,21 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { advanceTime } from './renderApp';
+
+const SNAPSHOT_DURATION_MS = 2500;
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(50);
+}
+
+export async function generateReport() {
+  await pressButton('Generate');
+  await advanceTime(SNAPSHOT_DURATION_MS);
+  await advanceTime(50);
+}
+
+export async function shareReport(formatName: RegExp) {
+  await pressButton('Share');
+  await pressButton(formatName);
+}
