@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
+export { OverviewScreen as default } from '@/components/overview/OverviewScreen';

@@ -17,6 +17,15 @@ export function getClusterName({ coreIndexes, coreName }: CpuCluster): string {
   return coreName ? `${coreIndexes.length} × ${coreName}` : formatCount(coreIndexes.length, 'core');
 }
 
+/** The cluster's current and maximum frequency: "0.95 of 2.37 GHz". */
+export function formatClusterFrequency(cpu: Cpu, { coreIndexes, maxFreqMHz }: CpuCluster): string {
+  const current = formatFrequency(
+    getMeanFreqMHz({ freqMHz: coreIndexes.map((index) => cpu.freqMHz[index] ?? null) }),
+    2,
+  );
+  return maxFreqMHz === null ? current : joinQuantities(current, 'of', formatFrequency(maxFreqMHz, 2));
+}
+
 function getProcessorGroup(cpu: Cpu): DetailGroup {
   return {
     title: 'Processor',

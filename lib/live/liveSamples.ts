@@ -1,6 +1,8 @@
 import type { Snapshot } from '@/lib/system/snapshot';
 
 export const LIVE_SAMPLE_COUNT = 60;
+/** A rate has no value until its counter has been read over a window of 2 s. */
+const WARM_UP_MS = 2500;
 
 export interface LiveSample {
   /** Null for an interval in which sampling was paused. */
@@ -38,4 +40,14 @@ export function padSamples(samples: readonly LiveSample[], refreshMs: number): L
 /** Time from the sample at `index` to the newest sample. */
 export function getSampleAgeMs(samples: readonly LiveSample[], index: number): number {
   return samples.slice(index + 1).reduce((ageMs, { intervalMs }) => ageMs + intervalMs, 0);
+}
+
+/** True while too little has been sampled, since launch or a long pause, to call a source unreadable. */
+export function isWarmingUp(samples: readonly LiveSample[]): boolean {
+  return (
+    getSampleAgeMs(
+      samples.filter(({ snapshot }) => snapshot !== null),
+      0,
+    ) < WARM_UP_MS
+  );
 }

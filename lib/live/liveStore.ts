@@ -5,17 +5,28 @@ import type { Sampler } from '@/lib/sampling/sampler';
 import type { Snapshot } from '@/lib/system/snapshot';
 
 import { appendSamples, createResumeSamples, type LiveSample } from './liveSamples';
+import { mergeSensors, type Sensor } from './sensors';
 
 export interface LiveState {
   /** The newest snapshot; null before the first tick. */
   snapshot: Snapshot | null;
   samples: readonly LiveSample[];
+  /** Every temperature sensor that has had a value since launch. */
+  sensors: readonly Sensor[];
+  /** Set only in a paused copy of the store: the `takenAt` of its last snapshot. */
+  pausedAt?: string;
 }
 
 export type LiveStore = StoreApi<LiveState>;
 
-export function createLiveStore(initialState: LiveState = { snapshot: null, samples: [] }): LiveStore {
-  return createStore(() => initialState);
+export function createLiveStore(): LiveStore {
+  return createStore<LiveState>(() => ({ snapshot: null, samples: [], sensors: [] }));
+}
+
+/** A copy of `store` that never changes. `store` itself goes on receiving samples. */
+export function createPausedStore(store: LiveStore): LiveStore {
+  const state = store.getState();
+  return createStore<LiveState>(() => ({ ...state, pausedAt: state.snapshot?.takenAt }));
 }
 
 interface ConnectionDependencies {
@@ -48,7 +59,11 @@ export function connectLiveStore(store: LiveStore, { sampler, clock, getRefreshM
     const added = createSamples(state.snapshot, snapshot, tickMs - previousTickMs);
     previousTickMs = tickMs;
     wasPaused = false;
-    store.setState({ snapshot, samples: appendSamples(state.samples, added) });
+    store.setState({
+      snapshot,
+      samples: appendSamples(state.samples, added),
+      sensors: mergeSensors(state.sensors, snapshot.temps),
+    });
   });
   const removePauseListener = sampler.addPauseListener(() => {
     wasPaused = true;

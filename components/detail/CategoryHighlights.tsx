@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { LiveChartCard } from '@/components/monitor/LiveChartCard';
+import {
+  BATTERY_POWER_CHART,
+  NETWORK_CHART,
+  PRIMARY_TEMPERATURE_CHART,
+  RAM_CHART,
+  STORAGE_CHART,
+  type LiveChart,
+} from '@/components/monitor/liveCharts';
+import { SPACING } from '@/constants/design';
+import type { Category } from '@/lib/live/categories';
+
+import { ClusterLoads } from './ClusterLoads';
+import { HeroCard } from './HeroCard';
+
+const CATEGORY_CHARTS: Partial<Record<Category, LiveChart>> = {
+  ram: RAM_CHART,
+  battery: BATTERY_POWER_CHART,
+  storage: STORAGE_CHART,
+  temps: PRIMARY_TEMPERATURE_CHART,
+  network: NETWORK_CHART,
+};
+
+/** The graphic part of a Detail screen, which precedes its fields. */
+export function CategoryHighlights({ category }: { category: Category }) {
+  const chart = CATEGORY_CHARTS[category];
+  return (
+    <View style={styles.stack}>
+      <HeroCard category={category} />
+      {category === 'cpu' && <ClusterLoads />}
+      {chart && <LiveChartCard chart={chart} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.md },
+});

@@ -1,0 +1,5 @@
+import { Badge } from '@/components/ui';
+
+export function EstimatedBadge() {
+  return <Badge label="Estimated" tone="warning" />;
+}

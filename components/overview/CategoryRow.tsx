@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText, IconTile, RowContainer } from '@/components/ui';
+import { SPACING } from '@/constants/design';
+import { useSetting } from '@/contexts/SettingsContext';
+import { useLiveValue } from '@/hooks/live/useLiveValue';
+import { NOT_AVAILABLE } from '@/lib/format/quantities';
+import { CATEGORY_TITLES, type Category } from '@/lib/live/categories';
+import { getCategorySummary } from '@/lib/live/summaries';
+
+import { CATEGORY_ICONS } from './categoryIcons';
+import { CategoryIndicator, hasIndicator } from './CategoryIndicator';
+
+/** Below this window width the indicator narrows, so that the value stays on one line. */
+const COMPACT_MAX_WIDTH = 400;
+
+interface CategoryRowProps {
+  category: Category;
+  /** The wide layout's form: a larger value, a caption and a larger indicator. */
+  isExpanded?: boolean;
+}
+
+export function CategoryRow({ category, isExpanded = false }: CategoryRowProps) {
+  const tempUnit = useSetting('tempUnit');
+  const { width, fontScale } = useWindowDimensions();
+  const summary = useLiveValue((snapshot) => {
+    const { value, caption, pct, isEstimated } = getCategorySummary(category, snapshot, tempUnit);
+    return { value, pct, isEstimated, caption: isExpanded ? caption : null };
+  });
+  if (!summary) return null;
+
+  const { value, caption, pct, isEstimated } = summary;
+  const label = CATEGORY_TITLES[category] + (isEstimated ? ' · estimated' : '');
+  const isAvailable = value !== NOT_AVAILABLE;
+  const rowIndicatorStyle =
+    width / fontScale < COMPACT_MAX_WIDTH ? styles.compactIndicator : styles.indicator;
+  return (
+    <RowContainer aria-label={`${label}, ${value}`} onPress={() => router.navigate(`/detail/${category}`)}>
+      <IconTile name={CATEGORY_ICONS[category]} tone={category} size={isExpanded ? 48 : 36} />
+      <View style={[styles.content, isExpanded && styles.expandedContent]}>
+        <View style={styles.texts}>
+          <AppText variant="caption" isMuted>
+            {label}
+          </AppText>
+          <AppText
+            variant={isAvailable ? (isExpanded ? 'section' : 'strong') : 'body'}
+            isMuted={!isAvailable}
+            isNumeric
+          >
+            {value}
+          </AppText>
+          {caption ? (
+            <AppText variant="caption" isMuted isNumeric>
+              {caption}
+            </AppText>
+          ) : null}
+        </View>
+        {isAvailable && hasIndicator(category, pct) && (
+          <View style={isExpanded ? styles.expandedIndicator : rowIndicatorStyle}>
+            <CategoryIndicator category={category} pct={pct} size={isExpanded ? 'large' : 'small'} />
+          </View>
+        )}
+      </View>
+    </RowContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  expandedContent: { minHeight: 104, paddingHorizontal: SPACING.xs },
+  texts: { flex: 1, gap: 2 },
+  compactIndicator: { width: 40 },
+  indicator: { width: 72 },
+  expandedIndicator: { width: '36%' },
+});
