@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { AndroidConfig, withAndroidManifest, withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
 
 // A build-type manifest outranks the main one and every library's. Debug builds keep INTERNET for Metro.
-const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
+export const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
   <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
   <application>
     <meta-data android:name="com.google.mlkit.vision.DEPENDENCIES" tools:node="remove" />
@@ -12,7 +12,17 @@ const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/ap
 </manifest>
 `;
 
-const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external', 'device_root', 'device_file', 'device_database', 'device_sharedpref'];
+const BACKUP_DOMAINS = [
+  'root',
+  'file',
+  'database',
+  'sharedpref',
+  'external',
+  'device_root',
+  'device_file',
+  'device_database',
+  'device_sharedpref',
+];
 const EXCLUSIONS = BACKUP_DOMAINS.map((domain) => `    <exclude domain="${domain}" path="." />`).join('\n');
 
 // From Android 12, allowBackup="false" does not stop device-to-device transfer.
