@@ -44,3 +44,12 @@ test('the change from interface counters to totals gives no spike', () => {
   convertTraffic({ rxBytes: 9e9 }, [createInterface('wlan0', 100)], 0);
   expect(convertTraffic({ rxBytes: 9e9 }, null, 2000).rxBps).toBeNull();
 });
+
+it('gives no rate under a VPN without per-interface counters, because the totals count it twice', () => {
+  const convertTraffic = createNetworkConverter();
+  convertTraffic({ rxBytes: 0, txBytes: 0, transports: [1, 4] }, null, 0);
+  expect(convertTraffic({ rxBytes: 4000, txBytes: 400, transports: [1, 4] }, null, 2000)).toMatchObject({
+    rxBps: null,
+    txBps: null,
+  });
+});

@@ -15,6 +15,8 @@ const TRANSPORT_TYPES = [
   [2, 'bluetooth'],
 ] as const;
 
+const NO_COUNTERS = { key: 'none', rxBytes: null, txBytes: null };
+
 export function getNetworkType(traffic: RawTraffic | null): Network['type'] {
   if (traffic?.hasActiveNetwork === false) return 'none';
   const transports = traffic?.transports;
@@ -56,12 +58,13 @@ export function createNetworkConverter() {
       txBytes: filterRange(traffic?.txBytes, 0),
     };
     // The totals count VPN traffic on both the tunnel and the physical interface.
-    const counters = (interfaces && sumPhysicalInterfaces(interfaces)) ?? totals;
+    const type = getNetworkType(traffic);
+    const counters = sumPhysicalInterfaces(interfaces ?? []) ?? (type === 'vpn' ? NO_COUNTERS : totals);
     if (counters.key !== rates.key) rates = createRates(counters.key);
     return {
       rxBps: rates.computeRxRate(counters.rxBytes, timeMs),
       txBps: rates.computeTxRate(counters.txBytes, timeMs),
-      type: getNetworkType(traffic),
+      type,
       rxTotalBytes: totals.rxBytes,
       txTotalBytes: totals.txBytes,
     };
