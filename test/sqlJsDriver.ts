@@ -17,7 +17,13 @@ function createConnection(database: SqlJsDatabase): SqlConnection {
       }
     },
     // As in SQLite, closing a connection rolls back its open transaction and keeps the committed data.
-    closeAsync: async () => void database.export(),
+    async closeAsync() {
+      try {
+        database.exec('ROLLBACK');
+      } catch {
+        // No transaction was open.
+      }
+    },
   };
 }
 

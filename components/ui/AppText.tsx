@@ -23,13 +23,15 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  // Inter's tabular figures also widen the hyphen, which would split "Wi-Fi" or a date.
+  const hasHyphen = typeof textProps.children === 'string' && /\w-\w/.test(textProps.children);
   return (
     <Text
       {...textProps}
       style={[
         TEXT_STYLES[variant],
         { color: color ?? (isMuted ? colors.muted : colors.text) },
-        isNumeric && styles.numeric,
+        isNumeric && !hasHyphen && styles.numeric,
         isCentered && styles.centered,
         style,
       ]}

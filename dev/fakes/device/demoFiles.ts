@@ -26,8 +26,7 @@ const JIFFIES_PER_SECOND = 1000;
 type Core = (typeof CORES)[number];
 
 function getFreqKHz({ minKHz, maxKHz, meanUtilisation, seed }: Core, timeS: number, state: FakeDeviceState) {
-  // The sawtooth changes the rounded mean load between consecutive seconds, even where the wave is flat.
-  const variation = 0.6 * getWave(timeS, seed) + 0.2 * ((Math.round(timeS) % 3) - 1);
+  const variation = 0.65 * getWave(timeS, seed) + 0.35 * getWave(timeS * 3.7, seed + 4);
   return Math.round(minKHz + (maxKHz - minKHz) * (state.cpuUtilisation ?? meanUtilisation * (1 + variation)));
 }
 
