@@ -4,7 +4,11 @@ const { colors, tones } = THEMES.light;
 
 // Margins stand in for flex `gap`, which the WebView of an old phone lacks. The font is the system's.
 export const STYLE_SHEET = `
-@page { size: A4; margin: 14mm; }
+@page {
+  size: A4;
+  margin: 14mm;
+  @bottom-right { content: counter(page) " / " counter(pages); font: 9px Roboto, sans-serif; color: ${colors.muted}; }
+}
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; }
 body { font: 11px/1.45 Roboto, sans-serif; color: ${colors.text}; overflow-wrap: break-word; }
 small, .muted { color: ${colors.muted}; }
@@ -24,7 +28,7 @@ h1 { margin-top: 16px; font-size: 24px; line-height: 1.2; }
 .figure { font-size: 19px; font-weight: 700; }
 
 section { margin-top: 16px; }
-section.short, .card, .field { break-inside: avoid; }
+.card, .field { break-inside: avoid; }
 h2 { margin-bottom: 8px; padding-left: 8px; border-left: 3px solid; font-size: 14px; line-height: 1.2; break-after: avoid; }
 .columns { column-count: 2; column-gap: 8px; }
 .card { margin-bottom: 8px; padding: 9px 12px; border: 1px solid ${colors.border}; border-radius: 8px; }
@@ -36,7 +40,7 @@ h3 { font-size: 12px; }
 .fields { margin-top: 5px; }
 .wide .fields { column-count: 2; column-gap: 24px; }
 .field { padding: 3px 0; border-top: 1px solid ${colors.inset}; }
-.field .label { flex: none; max-width: 62%; }
+.field .label { flex: none; max-width: 76%; }
 .value { margin-left: 12px; font-weight: 700; text-align: right; }
 .value.muted { font-weight: 400; }
 .bar { margin: 6px 0 8px; break-inside: avoid; }
