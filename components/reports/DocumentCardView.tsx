@@ -38,7 +38,7 @@ function FieldRow({ label, caption, value }: DetailField) {
 function CurveView({ title, tone, unit, values, intervalS, rangeIncludes, summary }: DocumentCurve) {
   const { tones } = useTheme();
   return (
-    <View style={styles.group}>
+    <View style={styles.curve}>
       <FieldRow label={title} value={summary} />
       <LineChart
         series={[{ label: title, color: tones[tone], values }]}
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   group: { gap: SPACING.xs, paddingBottom: SPACING.xs },
+  curve: { gap: SPACING.sm, paddingTop: SPACING.xs },
   field: { paddingTop: SPACING.sm, borderTopWidth: 1 },
   fieldLabel: { maxWidth: '60%' },
   fieldValue: { flex: 1, textAlign: 'right' },

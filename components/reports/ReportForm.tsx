@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useController, useForm } from 'react-hook-form';
+import { type FieldErrors, useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { Banner, Button, Columns, ConfirmDialog, Page, TextField } from '@/components/ui';
@@ -27,6 +27,13 @@ const SAVE_FAILURE = 'The report couldn’t be saved. If storage is full, free s
 interface ReportFormProps {
   initialSections: ReportSection[];
   preselectedRuns: RunSummary[];
+}
+
+/** For the footer. A text field shows its own error, but may be out of view when Generate is pressed. */
+function getValidationMessage(errors: FieldErrors<ReportDraft>, hasSubmitted: boolean): string | undefined {
+  if (hasSubmitted && errors.title) return 'The title is too long';
+  if (hasSubmitted && errors.note) return 'The note is too long';
+  return errors.sections?.message ?? errors.runIds?.message;
 }
 
 export function ReportForm({ initialSections, preselectedRuns }: ReportFormProps) {
@@ -61,11 +68,7 @@ export function ReportForm({ initialSections, preselectedRuns }: ReportFormProps
     )();
   });
 
-  // The field with the error can be scrolled out of view, so the footer repeats it.
-  const textError =
-    submitCount > 0 && (errors.title ?? errors.note) && `The ${errors.title ? 'title' : 'note'} is too long`;
-  const problem =
-    errors.sections?.message ?? errors.runIds?.message ?? (textError || (generation.isError && SAVE_FAILURE));
+  const problem = getValidationMessage(errors, submitCount > 0) ?? (generation.isError && SAVE_FAILURE);
 
   return (
     <Page
@@ -106,9 +109,12 @@ export function ReportForm({ initialSections, preselectedRuns }: ReportFormProps
           />
           <SectionToggles sections={sections.value} onChange={sections.onChange} />
         </>
-        {sections.value.includes('benchmarks') && (
-          <RunChoices preselectedRuns={preselectedRuns} runIds={runIds.value} onChange={runIds.onChange} />
-        )}
+        {/* The fragment keeps the column, so that the wide layout does not shift when Benchmarks is turned off. */}
+        <>
+          {sections.value.includes('benchmarks') && (
+            <RunChoices preselectedRuns={preselectedRuns} runIds={runIds.value} onChange={runIds.onChange} />
+          )}
+        </>
       </Columns>
       <ConfirmDialog
         isOpen={leaveGuard.isAsking}

@@ -30,6 +30,11 @@ export function RunChoices({ preselectedRuns, runIds, onChange }: RunChoicesProp
   const visibleRuns = isExpanded ? [...preselectedRuns, ...otherRuns] : preselectedRuns;
   const hasHiddenRuns = isExpanded ? hasNextPage : otherRuns.length > 0;
 
+  function formatSubtitle(run: RunSummary) {
+    const result = getRunResultText(run, tempUnit);
+    return run.imported ? `${result}\n${run.deviceLabel}` : `${result} · ${formatRunTime(run)}`;
+  }
+
   return (
     <Section title={`Benchmark runs · ${runIds.length} selected`}>
       <RowGroup>
@@ -45,7 +50,7 @@ export function RunChoices({ preselectedRuns, runIds, onChange }: RunChoicesProp
           <CheckboxRow
             key={run.id}
             title={RUN_TITLES[run.kind]}
-            subtitle={`${getRunResultText(run, tempUnit)} · ${run.imported ? run.deviceLabel : formatRunTime(run)}`}
+            subtitle={formatSubtitle(run)}
             trailing={run.imported && <ImportedBadge />}
             isChecked={runIds.includes(run.id)}
             onChange={() => onChange(toggleItem(runIds, run.id))}

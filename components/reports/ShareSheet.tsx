@@ -21,7 +21,7 @@ const SHARE_OPTIONS = [
     icon: 'code-json',
     tone: 'accent',
     title: 'JSON',
-    subtitle: 'To import and compare on another phone',
+    subtitle: 'To import on another phone',
   },
 ] as const;
 

@@ -1,11 +1,10 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { useServices } from '@/contexts/ServicesContext';
+import { useInvalidateRuns } from '@/hooks/benchmark/runQueries';
 import { importReport, type ImportResult } from '@/lib/reports/importReport';
 
 export function useImportReport() {
   const { files, runs } = useServices();
-  const queryClient = useQueryClient();
+  const invalidateRuns = useInvalidateRuns();
 
   /** Resolves to null if the user cancels the picker. Never rejects. */
   return async function pickAndImportReport(): Promise<ImportResult | null> {
@@ -13,7 +12,7 @@ export function useImportReport() {
       (file) => file && importReport(file, runs),
       (): ImportResult => ({ status: 'unreadable' }),
     );
-    if (result?.status === 'imported') await queryClient.invalidateQueries({ queryKey: ['runs'] });
+    if (result?.status === 'imported') await invalidateRuns();
     return result;
   };
 }

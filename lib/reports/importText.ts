@@ -3,7 +3,7 @@ import { formatInteger } from '@/lib/format/quantities';
 import { REFUSAL_TITLE } from './importRefusal';
 import type { ImportedRuns, ImportResult } from './importReport';
 
-export function formatRunCount(runCount: number): string {
+function formatRunCount(runCount: number): string {
   return `${formatInteger(runCount)} ${runCount === 1 ? 'run' : 'runs'}`;
 }
 

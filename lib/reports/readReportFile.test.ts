@@ -87,6 +87,7 @@ describe('a refusal', () => {
       Buffer.from(createJson({}, { deviceLabel: 'Téléphone' }), 'latin1'),
       'The file is not UTF-8 text.',
     ],
+    ['UTF-16 without a mark', Buffer.from(createJson(), 'utf16le'), 'The file is not UTF-8 text.'],
     ['other JSON', '[1, 2]', 'not a CoreGauge report'],
     ['a newer version', '{ "version": 2 }', 'newer format (version 2)'],
     ['version 0', createJson({ version: 0 }), 'The field “version” is 0, but must be 1.'],

@@ -61,7 +61,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new RefusalError(REFUSAL_CAUSES.notJson);
+    // UTF-16 without a byte-order mark decodes as UTF-8 with NUL characters.
+    throw new RefusalError(text.includes('\0') ? REFUSAL_CAUSES.notUtf8 : REFUSAL_CAUSES.notJson);
   }
 }
 

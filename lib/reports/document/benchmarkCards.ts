@@ -1,4 +1,5 @@
-import { type ComparisonMetric, createComparisonCharts } from '@/lib/benchmark/comparison';
+import { createComparisonCharts } from '@/lib/benchmark/comparison';
+import { METRICS } from '@/lib/benchmark/comparisonMetrics';
 import { CPU_WORKLOADS } from '@/lib/benchmark/engine';
 import { type BenchmarkRun, RUN_KINDS, type RunKind } from '@/lib/benchmark/run';
 import { getConditionFields, getMeasurementFields } from '@/lib/benchmark/runFields';
@@ -13,23 +14,12 @@ import {
 } from '@/lib/benchmark/runText';
 import { type DetailField, joinAvailable } from '@/lib/details/fields';
 import { formatDateTime } from '@/lib/format/dateTime';
-import { formatInteger, formatPercent, formatTemperature } from '@/lib/format/quantities';
+import { formatInteger } from '@/lib/format/quantities';
 import { findMaximum } from '@/lib/math/statistics';
 import type { TempUnit } from '@/lib/settings/settings';
 
 import type { DocumentBadge, DocumentBar, DocumentCard } from './model';
 import { getStressCurves } from './stressCurves';
-
-const METRICS: Record<
-  ComparisonMetric,
-  { title: string; formatValue: (value: number | null, tempUnit: TempUnit) => string }
-> = {
-  score: { title: 'Scores compared', formatValue: formatInteger },
-  readMBs: { title: 'Read speeds compared', formatValue: formatStorageSpeed },
-  writeMBs: { title: 'Write speeds compared', formatValue: formatStorageSpeed },
-  stabilityPct: { title: 'Stability compared', formatValue: formatPercent },
-  maxTempC: { title: 'Peak temperatures compared', formatValue: formatTemperature },
-};
 
 function createBars(
   valuesByLabel: [string, number | null][],
@@ -93,8 +83,8 @@ function getComparisonCards(
   return createComparisonCharts(kind, completedRuns)
     .filter(({ bars }) => bars.length > 1)
     .map(({ metric, workloadVersion, bars }) => ({
-      title: METRICS[metric].title,
-      caption: `${RUN_TITLES[kind]}, test version ${workloadVersion}`,
+      title: `${METRICS[metric].title} compared`,
+      caption: `Test version ${workloadVersion}`,
       bars: bars.map(({ run, value, fraction }) => ({
         label: run.deviceLabel,
         caption: joinAvailable([

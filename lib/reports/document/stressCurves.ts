@@ -22,7 +22,7 @@ export function getStressCurves(
   const { intervalS } = curves;
   return [
     ...summarizeCurve({
-      title: 'Speed, as a share of the peak',
+      title: 'Share of peak speed',
       tone: 'cpu',
       unit: '%',
       values: getSpeedPctCurve(curves),
