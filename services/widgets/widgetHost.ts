@@ -1,1 +1,1 @@
-export type WidgetHost = object;
+export type { WidgetHost } from '@/lib/widgets/widgetHost';
