@@ -4,35 +4,37 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Icon, ListRow, Page, RowGroupItem, Sheet } from '@/components/ui';
 import { SPACING } from '@/constants/design';
-import type { Notice } from '@/lib/about/notice';
 import NOTICES from '@/lib/about/notices.json';
 
+const LIBRARIES = NOTICES.flatMap(({ libraries, ...notice }) =>
+  libraries.map((name) => ({ name, ...notice })),
+);
+
 export function NoticesScreen() {
-  const [openNotice, setOpenNotice] = useState<Notice | null>(null);
+  const [openLibrary, setOpenLibrary] = useState<(typeof LIBRARIES)[number] | null>(null);
   return (
     <Page title="Open-source notices" isPushed isNarrow hasOwnScroll>
       <FlashList
-        data={NOTICES}
+        data={LIBRARIES}
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => (
-          <RowGroupItem isFirst={index === 0} isLast={index === NOTICES.length - 1}>
+          <RowGroupItem isFirst={index === 0} isLast={index === LIBRARIES.length - 1}>
             <ListRow
-              title={item.libraries.join(', ')}
+              title={item.name}
               subtitle={item.licence}
               trailing={<Icon name="chevron-right" />}
-              onPress={() => setOpenNotice(item)}
+              onPress={() => setOpenLibrary(item)}
             />
           </RowGroupItem>
         )}
       />
       <Sheet
-        isOpen={openNotice !== null}
-        title={openNotice?.licence ?? ''}
-        onClose={() => setOpenNotice(null)}
+        isOpen={openLibrary !== null}
+        title={openLibrary?.name ?? ''}
+        onClose={() => setOpenLibrary(null)}
       >
-        <AppText variant="label">{openNotice?.libraries.join(', ')}</AppText>
         <AppText variant="caption" isMuted>
-          {openNotice?.text}
+          {openLibrary?.text}
         </AppText>
       </Sheet>
     </Page>

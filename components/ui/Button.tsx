@@ -27,7 +27,7 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function getVariantColors(variant: ButtonVariant, { colors, toneTexts, scheme }: Theme) {
+function getVariantColors(variant: ButtonVariant, { colors, toneTexts }: Theme) {
   switch (variant) {
     case 'primary':
       return { fill: colors.primaryButton, border: colors.primaryButton, text: colors.onButton };
@@ -35,7 +35,7 @@ function getVariantColors(variant: ButtonVariant, { colors, toneTexts, scheme }:
       return { fill: colors.dangerButton, border: colors.dangerButton, text: colors.onButton };
     case 'secondary':
       return {
-        fill: scheme === 'dark' ? colors.card : colors.inset,
+        fill: colors.secondaryButton,
         border: colors.border,
         text: colors.text,
       };

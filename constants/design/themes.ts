@@ -17,6 +17,7 @@ export interface Theme {
     | 'pressed'
     | 'scrim'
     | 'primaryButton'
+    | 'secondaryButton'
     | 'dangerButton'
     | 'onButton',
     HexColor
@@ -42,6 +43,7 @@ export const THEMES: Record<ColorScheme, Theme> = {
       muted: '#5B6472',
       pressed: '#1118270F',
       scrim: '#11182773',
+      secondaryButton: '#EEF1F5',
       ...BUTTON_COLORS,
     },
     tones: {
@@ -79,6 +81,7 @@ export const THEMES: Record<ColorScheme, Theme> = {
       muted: '#A1A6B0',
       pressed: '#F8FAFC14',
       scrim: '#000000B3',
+      secondaryButton: '#1E1F23',
       ...BUTTON_COLORS,
     },
     tones: {

@@ -3,7 +3,12 @@ import { join } from 'node:path';
 
 import { z } from 'zod';
 
-import type { Notice } from '@/lib/about/notice';
+/** One licence text and the bundled libraries that it covers. */
+interface Notice {
+  libraries: string[];
+  licence: string;
+  text: string;
+}
 
 const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/;
 const packageSchema = z.object({ name: z.string(), license: z.string() });
@@ -11,6 +16,7 @@ const packageSchema = z.object({ name: z.string(), license: z.string() });
 /** Reads a licence file and joins its hard-wrapped lines, so that the text reflows on a phone. */
 function readLicenceText(path: string): string {
   return readFileSync(path, 'utf8')
+    .replace(/^-{5,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
@@ -62,13 +68,14 @@ export function collectNotices(sourcePaths: readonly string[]): Notice[] {
   const packageDirectories = new Set(
     sourcePaths.flatMap((path) => PACKAGE_DIRECTORY_PATTERN.exec(path) ?? []),
   );
-  const noticeByText = new Map<string, Notice>();
+  const noticeByKey = new Map<string, Notice>();
   for (const notice of [...readOtherNotices(), ...[...packageDirectories].sort().map(readPackageNotice)]) {
-    const earlierLibraries = noticeByText.get(notice.text)?.libraries ?? [];
-    noticeByText.set(notice.text, {
+    const key = notice.licence + notice.text;
+    const earlierLibraries = noticeByKey.get(key)?.libraries ?? [];
+    noticeByKey.set(key, {
       ...notice,
       libraries: [...new Set([...earlierLibraries, ...notice.libraries])],
     });
   }
-  return [...noticeByText.values()];
+  return [...noticeByKey.values()];
 }
