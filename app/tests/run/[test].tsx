@@ -1,0 +1,1 @@
+export { SingleTestScreen as default } from '@/components/hardwareTests/SingleTestScreen';

@@ -1,0 +1,43 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { Button, EmptyState, showToast, SkeletonRows } from '@/components/ui';
+import { useAvailableTests } from '@/hooks/hardwareTests/useAvailableTests';
+import { testKindSchema } from '@/lib/hardwareTests/testResult';
+
+import { TestFlow } from './TestFlow';
+import { TestPage } from './TestPage';
+
+const openTestsHub = () => router.dismissTo('/tests');
+
+export function SingleTestScreen() {
+  const test = testKindSchema.safeParse(useLocalSearchParams().test).data;
+  const availableTests = useAvailableTests();
+  if (!test) return <NotFoundScreen />;
+
+  if (!availableTests?.includes(test)) {
+    return (
+      <TestPage test={test}>
+        {availableTests ? (
+          <EmptyState
+            icon="cellphone-remove"
+            tone="neutral"
+            title="Not on this phone"
+            message="This phone doesn’t have the hardware for this test."
+          >
+            <Button label="See the other tests" onPress={openTestsHub} />
+          </EmptyState>
+        ) : (
+          <SkeletonRows />
+        )}
+      </TestPage>
+    );
+  }
+
+  function handleSaved() {
+    showToast('Result saved');
+    openTestsHub();
+  }
+
+  return <TestFlow key={test} test={test} onSaved={handleSaved} />;
+}
