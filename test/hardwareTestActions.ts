@@ -1,12 +1,8 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { pressButton } from './pressButton';
 import { advanceTime } from './renderApp';
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(50);
-}
 
 /** Dispatches the navigation action of Android's Back button. */
 export async function pressSystemBack() {

@@ -3,9 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText, Icon, type IconName } from '@/components/ui';
 import { getTint, PRESSED_OPACITY, RADII, SPACING } from '@/constants/design';
 import { useTheme } from '@/contexts/ThemeContext';
-import type { TestOutcome } from '@/lib/hardwareTests/testResult';
-
-import { RESULT_TONES } from './ResultBadge';
+import { RESULT_TONES, type TestOutcome } from '@/lib/hardwareTests/testResult';
 
 const OPTIONS: { outcome: TestOutcome; label: string; icon: IconName; checkedIcon: IconName }[] = [
   { outcome: 'pass', label: 'Pass', icon: 'check-circle-outline', checkedIcon: 'check-circle' },

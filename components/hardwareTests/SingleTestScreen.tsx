@@ -1,14 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { Button, EmptyState, showToast, SkeletonRows } from '@/components/ui';
+import { Button, EmptyState, navigateBack, showToast, SkeletonRows } from '@/components/ui';
 import { useAvailableTests } from '@/hooks/hardwareTests/useAvailableTests';
 import { testKindSchema } from '@/lib/hardwareTests/testResult';
 
 import { TestFlow } from './TestFlow';
 import { TestPage } from './TestPage';
 
-const openTestsHub = () => router.dismissTo('/tests');
+function handleSaved() {
+  showToast('Result saved');
+  navigateBack();
+}
 
 export function SingleTestScreen() {
   const test = testKindSchema.safeParse(useLocalSearchParams().test).data;
@@ -25,18 +28,13 @@ export function SingleTestScreen() {
             title="Not on this phone"
             message="This phone doesn’t have the hardware for this test."
           >
-            <Button label="See the other tests" onPress={openTestsHub} />
+            <Button label="See the other tests" onPress={() => router.dismissTo('/tests')} />
           </EmptyState>
         ) : (
           <SkeletonRows />
         )}
       </TestPage>
     );
-  }
-
-  function handleSaved() {
-    showToast('Result saved');
-    openTestsHub();
   }
 
   return <TestFlow key={test} test={test} onSaved={handleSaved} />;

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { chooseOutcome, pressButton, pressSystemBack, typeNote } from '@/test/hardwareTestActions';
+import { chooseOutcome, pressSystemBack, typeNote } from '@/test/hardwareTestActions';
+import { pressButton } from '@/test/pressButton';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 describe('hub', () => {

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { TestServices } from '@/test/createTestServices';
-import { pressButton, pressSystemBack, tapThroughColors } from '@/test/hardwareTestActions';
+import { pressSystemBack, tapThroughColors } from '@/test/hardwareTestActions';
+import { pressButton } from '@/test/pressButton';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 // The router's testing library mocks Reanimated, and that mock ends every animation at once.

@@ -44,3 +44,5 @@ export const TEST_TITLES: Record<TestKind, string> = {
 };
 
 export const RESULT_LABELS: Record<TestOutcome, string> = { pass: 'Pass', fail: 'Fail', skipped: 'Skipped' };
+
+export const RESULT_TONES = { pass: 'success', fail: 'danger', skipped: 'neutral' } as const;

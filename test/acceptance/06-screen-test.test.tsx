@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { chooseOutcome, pressButton, tapThroughColors, typeNote } from '@/test/hardwareTestActions';
+import { chooseOutcome, tapThroughColors, typeNote } from '@/test/hardwareTestActions';
+import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
 
 async function failScreenColors() {

@@ -1,10 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressButton } from '@/test/hardwareTestActions';
+import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
 
 async function startFlashlight(scenario: string) {
-  const app = await renderApp({ initialUrl: '/tests/run/flashlight', scenarios: [scenario] });
+  const app = await renderApp({ initialUrl: '/tests', scenarios: [scenario] });
+  await pressButton(/^Flashlight/);
   await pressButton('Start test');
   return app;
 }
