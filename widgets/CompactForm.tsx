@@ -7,7 +7,7 @@ import { BarGauge } from './gauges';
 import { Header, Headline, Spacer, TextLine, TextRow } from './textParts';
 
 const LABEL_SIZE = 9;
-const HEADLINE_SIZES = { value: 15, unavailable: 12, suffix: LABEL_SIZE };
+const HEADLINE_SIZES = { value: 14, unavailable: 12, suffix: LABEL_SIZE };
 const GAUGE_MIN_HEIGHT = 48;
 /** Room for the header, the headline, the gauge and three details. */
 const DETAILS_MIN_HEIGHT = 82;

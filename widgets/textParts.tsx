@@ -70,7 +70,7 @@ export function Headline({ canvas, text, suffix, sizes }: HeadlineProps) {
   return (
     <TextRow>
       <ValueLine canvas={canvas} text={text} size={sizes.value} unavailableSize={sizes.unavailable} />
-      <FlexWidget style={{ width: (sizes.suffix / 3) * canvas.scale }} />
+      {suffix ? <FlexWidget style={{ width: (sizes.suffix / 3) * canvas.scale }} /> : null}
       {suffix ? <TextLine canvas={canvas} text={suffix} size={sizes.suffix} /> : null}
     </TextRow>
   );

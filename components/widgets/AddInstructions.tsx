@@ -14,7 +14,9 @@ export function AddInstructions() {
     <Card>
       {STEPS.map((step, index) => (
         <View key={step} style={styles.step}>
-          <Badge tone="accent" label={String(index + 1)} />
+          <View style={styles.number}>
+            <Badge tone="accent" label={String(index + 1)} />
+          </View>
           <AppText variant="caption" style={styles.text}>
             {step}
           </AppText>
@@ -26,5 +28,7 @@ export function AddInstructions() {
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  // Digits differ in width, and the texts must align.
+  number: { minWidth: 26, alignItems: 'center' },
   text: { flex: 1 },
 });

@@ -1,16 +1,9 @@
-import { Banner, Button, ListRow, RowGroup, SkeletonRows, type IconName } from '@/components/ui';
+import { CATEGORY_ICONS } from '@/components/overview/categoryIcons';
+import { Banner, Button, ListRow, RowGroup, SkeletonRows } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePlacedWidgets } from '@/hooks/widgets/usePlacedWidgets';
 import { formatRecentDateTime } from '@/lib/format/dateTime';
-import { WIDGET_CATALOG, type WidgetType } from '@/lib/widgets/widgetCatalog';
-
-const ICONS: Record<WidgetType, IconName> = {
-  battery: 'battery-outline',
-  cpu: 'chip',
-  storage: 'harddisk',
-  traffic: 'swap-vertical',
-  temps: 'thermometer',
-};
+import { WIDGET_CATALOG } from '@/lib/widgets/widgetCatalog';
 
 export function PlacedWidgets() {
   const { clock } = useServices();
@@ -37,7 +30,7 @@ export function PlacedWidgets() {
       {placedWidgets.map(({ widgetId, type, lastUpdate }) => (
         <ListRow
           key={widgetId}
-          icon={ICONS[type]}
+          icon={CATEGORY_ICONS[WIDGET_CATALOG[type].category]}
           tone={WIDGET_CATALOG[type].category}
           title={WIDGET_CATALOG[type].title}
           subtitle={

@@ -50,7 +50,7 @@ export function RefreshCard() {
           icon="timer-outline"
           tone="warning"
           title="Every 30 min"
-          subtitle="Allow alarms to update every 5 min"
+          subtitle="Or 5 min, if you allow alarms"
         />
       ) : (
         <SwitchRow

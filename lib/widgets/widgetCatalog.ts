@@ -1,3 +1,5 @@
+import type { Category } from '@/lib/live/categories';
+
 export const WIDGET_TYPES = ['battery', 'cpu', 'storage', 'traffic', 'temps'] as const;
 
 export type WidgetType = (typeof WIDGET_TYPES)[number];
@@ -8,7 +10,7 @@ interface WidgetDefinition {
   title: string;
   description: string;
   /** Selects the widget's colour and the Detail screen that a tap opens. */
-  category: 'battery' | 'cpu' | 'storage' | 'network' | 'temps';
+  category: Category;
 }
 
 export const WIDGET_CATALOG: Record<WidgetType, WidgetDefinition> = {
