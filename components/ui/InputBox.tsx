@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADII, SPACING, TEXT_STYLES, TOUCH_TARGET } from '@/constants/design';
 import { useTheme } from '@/contexts/ThemeContext';
 
 interface InputBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   leading?: ReactNode;
   trailing?: ReactNode;
   isInvalid?: boolean;

@@ -1,4 +1,5 @@
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 
 import { SPACING } from '@/constants/design';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -7,6 +8,7 @@ import { AppText } from './AppText';
 import { InputBox } from './InputBox';
 
 interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   value: string;
   /** Replaces `hint` and marks the field as invalid. */

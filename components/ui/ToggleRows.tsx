@@ -1,4 +1,4 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -10,6 +10,7 @@ interface ToggleRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'isDi
   onChange: (isChecked: boolean) => void;
 }
 
+/** The whole row is the switch; the track only shows its state. */
 export function SwitchRow({
   isChecked,
   onChange,
@@ -23,12 +24,19 @@ export function SwitchRow({
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
       trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={isChecked}
-            trackColor={{ false: colors.muted, true: colors.primaryButton }}
-            thumbColor={colors.onButton}
-          />
+        <View
+          style={[
+            styles.track,
+            isChecked
+              ? {
+                  backgroundColor: colors.primaryButton,
+                  borderColor: colors.primaryButton,
+                  alignItems: 'flex-end',
+                }
+              : { backgroundColor: colors.inset, borderColor: colors.muted },
+          ]}
+        >
+          <View style={[styles.thumb, { backgroundColor: isChecked ? colors.onButton : colors.muted }]} />
         </View>
       }
     />
@@ -59,6 +67,13 @@ export function CheckboxRow({
 }
 
 const styles = StyleSheet.create({
-  // The whole row is the control.
-  indicator: { pointerEvents: 'none' },
+  track: {
+    width: 44,
+    height: 26,
+    justifyContent: 'center',
+    paddingHorizontal: 3,
+    borderWidth: 1,
+    borderRadius: 13,
+  },
+  thumb: { width: 18, height: 18, borderRadius: 9 },
 });

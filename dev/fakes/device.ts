@@ -13,13 +13,19 @@ const INITIAL_UPTIME_MS = ((3 * 24 + 4) * 60 + 12) * 60_000;
 
 /**
  * The native module of "Demo phone", an eight-core phone on Android 15. Scenarios: exact-load, restricted,
- * overheating, findings, low-battery, low-storage, many-sensors, no-torch, no-vibrator.
+ * overheating, findings, charging, low-battery, low-storage, many-sensors, no-torch, no-vibrator.
  */
 export function createFakeDevice(scenarios: ReadonlySet<string>, clock: Clock = systemClock): FakeDevice {
   const state = createDemoState(scenarios);
   const files = createDemoFiles(scenarios, state);
-  const startMs = clock.getMonotonicMs();
-  const getTimeS = () => Math.max(0, clock.getMonotonicMs() - startMs) / 1000;
+  let startMs = clock.getMonotonicMs();
+
+  function getTimeS() {
+    const nowMs = clock.getMonotonicMs();
+    // Installing Jest's fake timers restarts the monotonic clock at 0.
+    startMs = Math.min(startMs, nowMs);
+    return (nowMs - startMs) / 1000;
+  }
 
   function addNoise(value: number | null | undefined, relativeAmplitude: number, seed: number) {
     // Sentinels such as Integer.MIN_VALUE must stay exact.

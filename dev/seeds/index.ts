@@ -9,6 +9,7 @@ import { seedWidgets } from './widgets';
 
 /** Stores the sample data that `scenarios` ask for. Seeds use fixed ids, so a reload duplicates nothing. */
 export async function seedDatabase(services: Services, scenarios: ReadonlySet<string>) {
+  if (scenarios.has('database-error')) return;
   await seedRuns(services.runs, scenarios);
   await seedTestResults(services, scenarios);
   await seedReports(services, scenarios);

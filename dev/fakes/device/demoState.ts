@@ -185,6 +185,9 @@ const SCENARIOS: Record<string, (state: FakeDeviceState) => void> = {
     state.volumes[0].availableBytes = 2.4e9;
     state.thermalStatus = 2;
   },
+  charging: (state) => {
+    state.battery = { ...state.battery, status: 2, plugged: 1, currentNow: 1_850_000 };
+  },
   'low-battery': (state) => {
     state.battery = {
       ...state.battery,
