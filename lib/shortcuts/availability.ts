@@ -44,3 +44,24 @@ export function getIntentAvailability(
 export function getBestAvailability(candidateAvailabilities: readonly Availability[]): Availability {
   return AVAILABILITIES.find((availability) => candidateAvailabilities.includes(availability)) ?? 'not-found';
 }
+
+/** `label` fits a list row; `explanation` is a full sentence. */
+export const UNAVAILABLE_TEXTS: Record<
+  Exclude<Availability, 'available'>,
+  { label: string; explanation: string }
+> = {
+  'developer-options-off': {
+    label: 'Developer options off',
+    explanation: 'Developer options are off. Tap the shortcut to see how to turn them on.',
+  },
+  restricted: {
+    label: 'Locked by the system',
+    explanation: 'This device doesn’t let other apps open this page.',
+  },
+  disabled: { label: 'Switched off', explanation: 'This page or app is switched off on this device.' },
+  'not-installed': {
+    label: 'App not installed',
+    explanation: 'This app isn’t installed, or has no screen to open.',
+  },
+  'not-found': { label: 'Not on this device', explanation: 'This device doesn’t have this page.' },
+};

@@ -12,14 +12,14 @@ export const APP_SHORTCUTS = [
   {
     id: 'own-app-info',
     title: 'CoreGauge app info',
-    description: 'Permissions and storage',
+    description: 'Permissions, storage',
     icon: 'information-outline',
     intents: [{ action: 'android.settings.APPLICATION_DETAILS_SETTINGS', data: 'package:app.coregauge' }],
   },
   {
     id: 'default-apps',
     title: 'Default apps',
-    description: 'Browser, phone and SMS',
+    description: 'Browser, phone, SMS',
     icon: 'checkbox-marked-circle-outline',
     intents: [{ action: 'android.settings.MANAGE_DEFAULT_APPS_SETTINGS' }],
   },
@@ -53,8 +53,8 @@ export const APP_SHORTCUTS = [
   },
   {
     id: 'write-settings-access',
-    title: 'Modify settings',
-    description: 'Apps that change them',
+    title: 'Modify system settings',
+    description: 'Apps with this access',
     icon: 'tune',
     intents: [{ action: 'android.settings.action.MANAGE_WRITE_SETTINGS' }],
   },
@@ -75,7 +75,7 @@ export const APP_SHORTCUTS = [
   {
     id: 'exact-alarm-access',
     title: 'Alarms and reminders',
-    description: 'Apps with exact alarms',
+    description: 'Exact alarm access',
     icon: 'alarm',
     intents: [{ action: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' }],
   },
@@ -103,7 +103,7 @@ export const APP_SHORTCUTS = [
   {
     id: 'picture-in-picture',
     title: 'Picture-in-picture',
-    description: 'Floating video windows',
+    description: 'Floating videos',
     icon: 'picture-in-picture-bottom-right-outline',
     intents: [{ action: 'android.settings.PICTURE_IN_PICTURE_SETTINGS' }],
   },

@@ -22,7 +22,7 @@ export const DEVELOPER_SHORTCUTS = [
   {
     id: 'testing-menu',
     title: 'Testing menu',
-    description: 'Android’s service menu',
+    description: 'Hidden service menu',
     icon: 'flask-outline',
     intents: [
       createSettingsIntent('TestingSettings'),
@@ -32,7 +32,7 @@ export const DEVELOPER_SHORTCUTS = [
   {
     id: 'app-memory',
     title: 'Memory use',
-    description: 'RAM used by each app',
+    description: 'RAM for each app',
     icon: 'memory',
     intents: [{ action: 'android.settings.APP_MEMORY_USAGE' }],
   },

@@ -11,7 +11,7 @@ export const SETTINGS_SHORTCUTS = [
   {
     id: 'battery-usage',
     title: 'Battery usage',
-    description: 'What drains the battery',
+    description: 'What uses power',
     icon: 'battery-clock-outline',
     intents: [
       { action: 'android.intent.action.POWER_USAGE_SUMMARY' },
@@ -31,14 +31,14 @@ export const SETTINGS_SHORTCUTS = [
   {
     id: 'display',
     title: 'Display',
-    description: 'Brightness and timeout',
+    description: 'Brightness, timeout',
     icon: 'brightness-6',
     intents: [{ action: 'android.settings.DISPLAY_SETTINGS' }],
   },
   {
     id: 'night-light',
     title: 'Night Light',
-    description: 'Warmer evening colours',
+    description: 'Warmer colours',
     icon: 'weather-night',
     intents: [{ action: 'android.settings.NIGHT_DISPLAY_SETTINGS' }],
   },
@@ -52,7 +52,7 @@ export const SETTINGS_SHORTCUTS = [
   {
     id: 'extra-dim',
     title: 'Extra dim',
-    description: 'Below lowest brightness',
+    description: 'Dimmer than usual',
     icon: 'brightness-4',
     intents: [{ action: 'android.settings.REDUCE_BRIGHT_COLORS_SETTINGS' }],
   },
@@ -177,7 +177,7 @@ export const SETTINGS_SHORTCUTS = [
   {
     id: 'about-phone',
     title: 'About phone',
-    description: 'Model and build number',
+    description: 'Model, build number',
     icon: 'cellphone-information',
     intents: [{ action: 'android.settings.DEVICE_INFO_SETTINGS' }],
   },

@@ -46,7 +46,7 @@ export const TOOL_SHORTCUTS = [
   {
     id: 'personal-dictionary',
     title: 'Personal dictionary',
-    description: 'Words you have added',
+    description: 'Your own words',
     icon: 'book-alphabet',
     intents: [{ action: 'android.settings.USER_DICTIONARY_SETTINGS' }],
   },

@@ -1,0 +1,1 @@
+export { EditShortcutScreen as default } from '@/components/shortcuts/EditShortcutScreen';

@@ -1,0 +1,1 @@
+export { HiddenShortcutsScreen as default } from '@/components/shortcuts/HiddenShortcutsScreen';

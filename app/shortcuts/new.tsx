@@ -1,0 +1,1 @@
+export { ShortcutForm as default } from '@/components/shortcuts/ShortcutForm';

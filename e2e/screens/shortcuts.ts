@@ -1,0 +1,69 @@
+import type { Page } from 'playwright-core';
+
+import type { ScreenState } from '@/e2e/support/screenState';
+
+const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
+const waitForList = (page: Page) => page.getByText('All settings').waitFor();
+const searchShortcuts = (page: Page, text: string) => page.getByRole('searchbox').fill(text);
+
+async function openOptions(page: Page, title: string) {
+  await searchShortcuts(page, title);
+  await pressButton(page, `Options for ${title}`);
+}
+
+export const SCREEN_STATES: ScreenState[] = [
+  { name: 'shortcuts', path: '/shortcuts', prepare: waitForList },
+  { name: 'shortcuts-populated', path: '/shortcuts', scenario: 'populated', prepare: waitForList },
+  { name: 'shortcuts-database-error', path: '/shortcuts', scenario: 'database-error' },
+  {
+    name: 'shortcuts-unavailable',
+    path: '/shortcuts',
+    prepare: (page) => searchShortcuts(page, 'developer'),
+  },
+  { name: 'shortcuts-no-results', path: '/shortcuts', prepare: (page) => searchShortcuts(page, 'teleport') },
+  {
+    name: 'shortcuts-built-in-options',
+    path: '/shortcuts',
+    prepare: (page) => openOptions(page, 'Demo mode'),
+  },
+  {
+    name: 'shortcuts-custom-options',
+    path: '/shortcuts',
+    scenario: 'populated',
+    prepare: (page) => openOptions(page, 'Warehouse scanner'),
+  },
+  {
+    name: 'shortcuts-developer-options-off',
+    path: '/shortcuts',
+    scenario: 'developer-options-off',
+    async prepare(page) {
+      await searchShortcuts(page, 'developer');
+      await pressButton(page, /^Developer options/);
+    },
+  },
+  {
+    name: 'shortcuts-launch-error',
+    path: '/shortcuts',
+    scenario: 'launch-error',
+    prepare: (page) => pressButton(page, /^All settings/),
+  },
+  { name: 'shortcuts-hidden', path: '/shortcuts/hidden', scenario: 'populated' },
+  { name: 'shortcuts-hidden-empty', path: '/shortcuts/hidden' },
+  { name: 'shortcut-new', path: '/shortcuts/new' },
+  {
+    name: 'shortcut-invalid',
+    path: '/shortcuts/new',
+    async prepare(page) {
+      await page.getByRole('textbox', { name: 'Intent action' }).fill('wifi settings');
+      await pressButton(page, 'Save');
+    },
+  },
+  { name: 'shortcut-edit', path: '/shortcuts/demo-shortcut-helpdesk', scenario: 'populated' },
+  { name: 'shortcut-not-found', path: '/shortcuts/unknown' },
+  {
+    name: 'shortcut-app-picker',
+    path: '/shortcuts/demo-shortcut-helpdesk',
+    scenario: 'populated',
+    prepare: (page) => pressButton(page, 'Choose an app'),
+  },
+];

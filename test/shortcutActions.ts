@@ -1,0 +1,15 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { pressButton } from './pressButton';
+import { advanceTime } from './renderApp';
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}
+
+/** Searches first, because the virtualised list renders only the rows near its viewport. */
+export async function openShortcutOptions(title: string) {
+  await fillField('Search shortcuts', title);
+  await pressButton(`Options for ${title}`);
+}
