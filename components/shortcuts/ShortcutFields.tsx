@@ -24,12 +24,14 @@ interface FormTextFieldProps extends Omit<ComponentProps<typeof TextField>, 'val
 
 function FormTextField({ control, name, ...fieldProps }: FormTextFieldProps) {
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
       {...fieldProps}
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={fieldState.error?.message}
     />
   );

@@ -50,7 +50,7 @@ export function ShortcutForm({ shortcut }: { shortcut?: CustomShortcut }) {
     const fieldName = values.targetKind === 'app' ? 'packageName' : 'action';
     // A touched field is revalidated on each change, so its error clears as soon as it is corrected.
     form.setValue(fieldName, values[fieldName], { shouldTouch: true });
-    if (!(await form.trigger(fieldName))) return;
+    if (!(await form.trigger(fieldName, { shouldFocus: true }))) return;
     launchShortcut({
       title: values.title.trim() || 'this shortcut',
       intents: getTargetIntents(getFormTarget(values)),

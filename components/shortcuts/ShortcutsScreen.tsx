@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import {
   Banner,
@@ -94,6 +95,12 @@ export function ShortcutsScreen() {
     else showToast(UNAVAILABLE_TEXTS[availability].explanation, 'danger');
   }
 
+  function openOptions(entry: ShortcutEntry) {
+    // The keyboard of the search field would cover the sheet.
+    Keyboard.dismiss();
+    setSelectedEntry(entry);
+  }
+
   const headerButtons = (
     <>
       {entries.some((entry) => entry.isHidden) && (
@@ -129,7 +136,7 @@ export function ShortcutsScreen() {
               entry={entry}
               availability={getAvailability(entry)}
               onPress={() => openEntry(entry)}
-              onOpenOptions={storedQuery.isError ? undefined : () => setSelectedEntry(entry)}
+              onOpenOptions={storedQuery.isError ? undefined : () => openOptions(entry)}
             />
           )}
         />

@@ -39,3 +39,9 @@ defineFlow('keeps a favourite at the top after a restart', { path: '/shortcuts' 
   await page.reload();
   await getButton(page, 'Options for Calculator').waitFor();
 });
+
+defineFlow('focuses the first invalid field on Save', { path: '/shortcuts/new' }, async (page) => {
+  await page.getByLabel('Title').fill('My alarms');
+  await getButton(page, 'Save').click();
+  await page.getByRole('textbox', { name: 'Intent action' }).and(page.locator(':focus')).waitFor();
+});
