@@ -1,7 +1,8 @@
-import { Button, ButtonRow, EmptyState, showToast } from '@/components/ui';
+import { Button, ButtonRow, showToast } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 
 import { SaveErrorBanner } from './SaveErrorBanner';
+import { StageStatus } from './StageStatus';
 import { TestPage, type TestPageProps } from './TestPage';
 
 interface CameraDeniedStepProps extends TestPageProps {
@@ -28,6 +29,9 @@ export function CameraDeniedStep({
   const footer = (
     <>
       {hasSaveError && <SaveErrorBanner />}
+      {isBlocked && (
+        <Button label="Open app settings" icon="cog-outline" variant="secondary" onPress={openAppSettings} />
+      )}
       <ButtonRow>
         <Button label="Try again" variant="secondary" isDisabled={isBusy} onPress={onRetry} />
         <Button label={pageProps.progress ? 'Continue' : 'Done'} isBusy={isBusy} onPress={onContinue} />
@@ -36,25 +40,17 @@ export function CameraDeniedStep({
   );
   return (
     <TestPage {...pageProps} footer={footer}>
-      <EmptyState
+      <StageStatus
         icon="camera-off-outline"
         tone="warning"
+        isActive={false}
         title="Test skipped"
         message={
           isBlocked
             ? `${REASON} If Android no longer asks, allow Camera under Permissions in the app’s settings.`
             : `${REASON} Try again and allow access when Android asks.`
         }
-      >
-        {isBlocked && (
-          <Button
-            label="Open app settings"
-            icon="cog-outline"
-            variant="secondary"
-            onPress={openAppSettings}
-          />
-        )}
-      </EmptyState>
+      />
     </TestPage>
   );
 }

@@ -13,7 +13,7 @@ import { TestPage } from './TestPage';
 const STATE_TEXTS: Record<ChargerState, { title: string; message: string }> = {
   unknown: { title: NOT_AVAILABLE, message: 'This phone doesn’t report its charging state.' },
   unplugged: { title: 'Connect a charger', message: 'Use a cable or a wireless pad.' },
-  charging: { title: 'Charging', message: 'Move the plug gently. It should stay connected.' },
+  charging: { title: 'Charging', message: 'Check that the connection holds.' },
   full: { title: 'Connected and full', message: 'A full battery takes little or no current.' },
   idle: {
     title: 'Connected, not charging',
@@ -59,16 +59,16 @@ export function ChargingStage({ test, progress, onFinish }: StageProps) {
             isActive={isConnected}
             {...STATE_TEXTS[state]}
           />
+          {wasConnectedAtStart && (
+            <Banner
+              tone="accent"
+              message="The charger was already connected. Unplug it and connect it again to test the port."
+            />
+          )}
           <ChargingValues battery={battery} />
         </>
       ) : (
         <SkeletonRows />
-      )}
-      {wasConnectedAtStart && (
-        <Banner
-          tone="accent"
-          message="The charger was already connected. Unplug it and connect it again to test the port."
-        />
       )}
     </TestPage>
   );

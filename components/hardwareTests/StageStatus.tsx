@@ -30,7 +30,7 @@ export function StageStatus({ icon, tone, isActive, title, message, children }: 
           <Icon name={icon} size={44} color={isActive ? colors.card : color} />
         </View>
       </View>
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View accessible aria-live="polite" style={[styles.texts, isLandscape && styles.landscapeTexts]}>
         <AppText variant="title" isCentered={!isLandscape}>
           {title}
         </AppText>
@@ -53,5 +53,6 @@ const styles = StyleSheet.create({
   landscapeStatus: { flexDirection: 'row', gap: SPACING.xl },
   halo: { width: 128, height: 128, borderRadius: 64, alignItems: 'center', justifyContent: 'center' },
   disc: { width: 92, height: 92, borderRadius: 46, alignItems: 'center', justifyContent: 'center' },
+  landscapeTexts: { flexShrink: 1, maxWidth: 420 },
   texts: { width: '100%', maxWidth: 320, gap: SPACING.xs },
 });

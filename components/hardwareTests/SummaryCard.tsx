@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Ring } from '@/components/charts';
-import { AppText, Card } from '@/components/ui';
+import { AppText, Card, useIsWideLayout } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import { useTheme } from '@/contexts/ThemeContext';
 import { describeCounts, type ResultCounts } from '@/lib/hardwareTests/testSummary';
 
 export function SummaryCard({ counts, children }: { counts: ResultCounts; children?: ReactNode }) {
   const { tones } = useTheme();
+  const isWide = useIsWideLayout();
   const { headline, detail } = describeCounts(counts);
   return (
     <Card>
@@ -27,13 +28,15 @@ export function SummaryCard({ counts, children }: { counts: ResultCounts; childr
             {detail}
           </AppText>
         </View>
+        {isWide && <View style={styles.wideAction}>{children}</View>}
       </View>
-      {children}
+      {!isWide && children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  wideAction: { minWidth: 200 },
   texts: { flex: 1, gap: 2 },
 });

@@ -68,6 +68,7 @@ export function VerdictStep({
         name="note"
         render={({ field, fieldState }) => (
           <TextField
+            ref={field.ref}
             label="Note (optional)"
             placeholder="What did you notice?"
             hint="Reports include this note."

@@ -67,6 +67,7 @@ export const SCREEN_STATES: ScreenState[] = [
   createStartedState('test-camera-blocked', 'flashlight', undefined, 'camera-blocked'),
   createStartedState('test-camera-error', 'flashlight', undefined, 'camera-error'),
   createStartedState('test-charging', 'charging'),
+  createStartedState('test-charging-connected', 'charging', undefined, 'charging'),
   { name: 'tests-guided', path: '/tests/all' },
   {
     name: 'tests-summary',
