@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { LiveChartCard } from '@/components/monitor/LiveChartCard';
 import {
   BATTERY_POWER_CHART,
+  CPU_LOAD_CHART,
   NETWORK_CHART,
   PRIMARY_TEMPERATURE_CHART,
   RAM_CHART,
   STORAGE_CHART,
   type LiveChart,
 } from '@/components/monitor/liveCharts';
+import { useIsWideLayout } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import type { Category } from '@/lib/live/categories';
 
@@ -25,7 +27,8 @@ const CATEGORY_CHARTS: Partial<Record<Category, LiveChart>> = {
 
 /** The graphic part of a Detail screen, which precedes its fields. */
 export function CategoryHighlights({ category }: { category: Category }) {
-  const chart = CATEGORY_CHARTS[category];
+  // In one column the CPU's clusters take the chart's space, so that its fields start on the first screen.
+  const chart = useIsWideLayout() && category === 'cpu' ? CPU_LOAD_CHART : CATEGORY_CHARTS[category];
   return (
     <View style={styles.stack}>
       <HeroCard category={category} />

@@ -1,6 +1,7 @@
 import { ChartCard, type ChartMarker } from '@/components/charts';
 import { useSetting } from '@/contexts/SettingsContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { NOT_AVAILABLE } from '@/lib/format/quantities';
 import { formatBucketTime, type HistoryWindow } from '@/lib/history/ranges';
 import type { HistorySeries } from '@/lib/history/series';
 import { formatSourceValue } from '@/lib/live/chartScale';
@@ -23,7 +24,7 @@ export function HistoryChartCard({ series, timeWindow, markers }: HistoryChartCa
   const { kind, values, statistics } = series;
   const { title, tone, sourceUnit } = HISTORY_CHARTS[kind];
   if (!statistics) {
-    return <NoDataCard title={title} status="Not available" message="No readings in this period." />;
+    return <NoDataCard title={title} status={NOT_AVAILABLE} message="No readings in this period." />;
   }
   const formatValue = (value: number) => formatSourceValue(value, sourceUnit, tempUnit);
   return (

@@ -36,7 +36,8 @@ export function LiveChartCard({ chart, height, children }: LiveChartCardProps) {
     color: tones[tone],
     values: getSeries(paddedSamples, selectValue),
   }));
-  if (series.every(({ values }) => values.every((value) => value === null))) {
+  const hasValues = series.some(({ values }) => values.some((value) => value !== null));
+  if (!hasValues && chart.unavailableMessage) {
     return isWarmingUp(samples) ? (
       <NoDataCard title={title} status="Measuring…" message="Waiting for the first reading." />
     ) : (

@@ -5,15 +5,15 @@ import { Columns, SectionHeading, SkeletonRows } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import { useHasSnapshot } from '@/hooks/live/useHasSnapshot';
 import { useLiveState } from '@/hooks/live/useLiveState';
+import { useLiveValue } from '@/hooks/live/useLiveValue';
 import { NOT_AVAILABLE } from '@/lib/format/quantities';
 
 import { CardList } from './CardList';
-import { CoreGrid } from './CoreGrid';
+import { CpuLoadCard } from './CpuLoadCard';
 import { LiveChartCard } from './LiveChartCard';
 import {
   BATTERY_TEMPERATURE_CHART,
-  CPU_FREQUENCY_CHART,
-  CPU_LOAD_CHART,
+  createFrequencyChart,
   createSensorChart,
   NETWORK_CHART,
   RAM_CHART,
@@ -23,15 +23,18 @@ import { NoDataCard } from './NoDataCard';
 
 const SENSOR_CHART_HEIGHT = 56;
 
+function CpuFrequencyCard() {
+  const clusters = useLiveValue(({ cpu }) => cpu.clusters);
+  return <LiveChartCard chart={createFrequencyChart(clusters ?? [])} />;
+}
+
 function SystemCharts() {
   return (
     <View style={styles.systemCharts}>
       <Columns>
         <>
-          <LiveChartCard chart={CPU_LOAD_CHART}>
-            <CoreGrid />
-          </LiveChartCard>
-          <LiveChartCard chart={CPU_FREQUENCY_CHART} />
+          <CpuLoadCard />
+          <CpuFrequencyCard />
         </>
         <>
           <LiveChartCard chart={RAM_CHART} />

@@ -1,10 +1,11 @@
 import type { Tone } from '@/constants/design';
+import { formatCoreIndexes, getClusterFreqMHz } from '@/lib/details/cpu';
 import type { SourceUnit } from '@/lib/live/chartScale';
 import type { ValueSelector } from '@/lib/live/liveSamples';
 import { getSensorTempC, type Sensor } from '@/lib/live/sensors';
 import { getMeanFreqMHz, getMeanLoadPct, getPrimaryTemperature } from '@/lib/system/derived';
 import { getSensorLabel } from '@/lib/system/labels';
-import type { Snapshot } from '@/lib/system/snapshot';
+import type { CpuCluster, Snapshot } from '@/lib/system/snapshot';
 
 export interface LiveSeries {
   label: string;
@@ -19,8 +20,8 @@ export interface LiveChart {
   series: readonly LiveSeries[];
   /** A value that the axis must reach, such as the total RAM. */
   selectCeiling?: ValueSelector;
-  /** Shown in place of the chart when the source is unreadable. */
-  unavailableMessage: string;
+  /** Replaces a chart that has no values. Without it, the empty chart stays. */
+  unavailableMessage?: string;
   isEstimated?: (snapshot: Snapshot) => boolean;
 }
 
@@ -32,14 +33,36 @@ export const CPU_LOAD_CHART: LiveChart = {
   unavailableMessage: 'This phone doesn’t let apps read its processor load.',
 };
 
-export const CPU_FREQUENCY_CHART: LiveChart = {
+export function createCoreLoadChart(coreIndex: number): LiveChart {
+  const title = `Core ${coreIndex}`;
+  return {
+    title,
+    sourceUnit: 'pct',
+    series: [{ label: title, tone: 'cpu', selectValue: ({ cpu }) => cpu.loadPct[coreIndex] ?? null }],
+    isEstimated: CPU_LOAD_CHART.isEstimated,
+  };
+}
+
+const CLUSTER_TONES: readonly Tone[] = ['battery', 'cpu', 'display', 'storage'];
+
+const MEAN_FREQUENCY_CHART: LiveChart = {
   title: 'CPU frequency',
   caption: 'Average of the online cores',
   sourceUnit: 'MHz',
   series: [{ label: 'CPU frequency', tone: 'cpu', selectValue: ({ cpu }) => getMeanFreqMHz(cpu) }],
-  selectCeiling: ({ cpu }) => Math.max(0, ...cpu.clusters.map(({ maxFreqMHz }) => maxFreqMHz ?? 0)),
   unavailableMessage: 'This phone doesn’t let apps read its clock speeds.',
 };
+
+/** One line per cluster, or their mean when there is one cluster or there are too many to tell apart. */
+export function createFrequencyChart(clusters: readonly CpuCluster[]): LiveChart {
+  if (clusters.length < 2 || clusters.length > CLUSTER_TONES.length) return MEAN_FREQUENCY_CHART;
+  const series = clusters.map((cluster, index): LiveSeries => ({
+    label: formatCoreIndexes(cluster.coreIndexes),
+    tone: CLUSTER_TONES[index] ?? 'cpu',
+    selectValue: ({ cpu }) => getClusterFreqMHz(cpu, cluster),
+  }));
+  return { ...MEAN_FREQUENCY_CHART, caption: undefined, series };
+}
 
 export const RAM_CHART: LiveChart = {
   title: 'RAM used',

@@ -14,6 +14,8 @@ import { CategoryIndicator, hasIndicator } from './CategoryIndicator';
 
 /** Below this window width the indicator narrows, so that the value stays on one line. */
 const COMPACT_MAX_WIDTH = 400;
+/** Their caption repeats the second half of `value`, so the expanded form shows the headline. */
+const HEADLINE_CATEGORIES: readonly Category[] = ['display', 'temps'];
 
 interface CategoryRowProps {
   category: Category;
@@ -25,8 +27,9 @@ export function CategoryRow({ category, isExpanded = false }: CategoryRowProps) 
   const tempUnit = useSetting('tempUnit');
   const { width, fontScale } = useWindowDimensions();
   const summary = useLiveValue((snapshot) => {
-    const { value, caption, pct, isEstimated } = getCategorySummary(category, snapshot, tempUnit);
-    return { value, pct, isEstimated, caption: isExpanded ? caption : null };
+    const { value, headline, caption, pct, isEstimated } = getCategorySummary(category, snapshot, tempUnit);
+    if (!isExpanded) return { value, pct, isEstimated, caption: null };
+    return { value: HEADLINE_CATEGORIES.includes(category) ? headline : value, pct, isEstimated, caption };
   });
   if (!summary) return null;
 
@@ -67,7 +70,7 @@ export function CategoryRow({ category, isExpanded = false }: CategoryRowProps) 
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  content: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   expandedContent: { minHeight: 104, paddingHorizontal: SPACING.xs },
   texts: { flex: 1, gap: 2 },
   compactIndicator: { width: 40 },

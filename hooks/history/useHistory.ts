@@ -23,8 +23,11 @@ async function loadHistory(
   await sampleRecorder.flushSamples();
   const timeWindow = getHistoryWindow(range, clock.getWallTimeMs());
   const series = await Promise.all(SAMPLE_KINDS.map((kind) => history.getSeries(kind, timeWindow)));
-  const ownRuns = await runs.getOwnRunsInRange(timeWindow.startMs, timeWindow.endMs);
-  return { timeWindow, series, runMarkers: createRunMarkers(ownRuns, timeWindow) };
+  const runStarts = await history.getRunStarts();
+  // After a wall clock change, a run inside the window can have a `startedAt` outside it.
+  const boundsMs = [timeWindow.startMs, timeWindow.endMs, ...runStarts.keys()];
+  const ownRuns = await runs.getOwnRunsInRange(Math.min(...boundsMs), Math.max(...boundsMs));
+  return { timeWindow, series, runMarkers: createRunMarkers(ownRuns, runStarts, timeWindow) };
 }
 
 export function useHistory(range: HistoryRange) {

@@ -17,13 +17,22 @@ export function getClusterName({ coreIndexes, coreName }: CpuCluster): string {
   return coreName ? `${coreIndexes.length} × ${coreName}` : formatCount(coreIndexes.length, 'core');
 }
 
-/** The cluster's current and maximum frequency: "0.95 of 2.37 GHz". */
-export function formatClusterFrequency(cpu: Cpu, { coreIndexes, maxFreqMHz }: CpuCluster): string {
-  const current = formatFrequency(
-    getMeanFreqMHz({ freqMHz: coreIndexes.map((index) => cpu.freqMHz[index] ?? null) }),
-    2,
-  );
-  return maxFreqMHz === null ? current : joinQuantities(current, 'of', formatFrequency(maxFreqMHz, 2));
+/** "C7", "C0–3", or "C0, 2" for cores that are not consecutive. */
+export function formatCoreIndexes(coreIndexes: readonly number[]): string {
+  const [first, last] = [Math.min(...coreIndexes), Math.max(...coreIndexes)];
+  const isRange = last > first && last - first === coreIndexes.length - 1;
+  return `C${isRange ? `${first}–${last}` : coreIndexes.join(', ')}`;
+}
+
+export function getClusterFreqMHz(cpu: Cpu, { coreIndexes }: CpuCluster): number | null {
+  return getMeanFreqMHz({ freqMHz: coreIndexes.map((coreIndex) => cpu.freqMHz[coreIndex] ?? null) });
+}
+
+/** The cluster's current and maximum frequency: "1.05 of 2.37 GHz". */
+export function formatClusterFrequency(cpu: Cpu, cluster: CpuCluster): string {
+  const current = formatFrequency(getClusterFreqMHz(cpu, cluster), 2);
+  if (cluster.maxFreqMHz === null) return current;
+  return joinQuantities(current, 'of', formatFrequency(cluster.maxFreqMHz, 2));
 }
 
 function getProcessorGroup(cpu: Cpu): DetailGroup {

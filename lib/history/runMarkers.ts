@@ -11,18 +11,20 @@ export interface RunMarker {
   fraction: number;
 }
 
+/** Markers for the runs that started in `timeWindow`. `runStarts` corrects a start for wall clock changes. */
 export function createRunMarkers(
   runs: readonly Pick<RunSummary, 'kind' | 'startedAt'>[],
+  runStarts: ReadonlyMap<number, number>,
   timeWindow: HistoryWindow,
 ): RunMarker[] {
-  return runs.map(({ kind, startedAt }) => {
-    const startMs = Date.parse(startedAt);
-    return {
-      kind,
-      startMs,
-      fraction: (startMs - timeWindow.startMs) / (timeWindow.endMs - timeWindow.startMs),
-    };
-  });
+  const durationMs = timeWindow.endMs - timeWindow.startMs;
+  return runs
+    .map(({ kind, startedAt }) => {
+      const recordedMs = Date.parse(startedAt);
+      const startMs = runStarts.get(recordedMs) ?? recordedMs;
+      return { kind, startMs, fraction: (startMs - timeWindow.startMs) / durationMs };
+    })
+    .filter(({ fraction }) => fraction >= 0 && fraction < 1);
 }
 
 /** One entry per kind of run: "CPU Score 14:02", or "CPU Score × 3" for several. */

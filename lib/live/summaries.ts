@@ -111,8 +111,8 @@ const SUMMARISERS: Record<Category, (snapshot: Snapshot, tempUnit: TempUnit) => 
       value: joinAvailable([headline, primary?.label ?? null]),
       headline,
       caption: joinAvailable([
-        primary && `${primary.label} sensor`,
-        getThermalStatusLabel(snapshot.thermalStatus),
+        primary && (primary.sensor === 'battery' ? primary.label : `${primary.label} · ${primary.sensor}`),
+        snapshot.thermalStatus === 'none' ? null : getThermalStatusLabel(snapshot.thermalStatus),
       ]),
     };
   },

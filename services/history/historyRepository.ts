@@ -4,11 +4,17 @@ import { createHistorySeries, type HistoryBucket, type HistorySeries } from '@/l
 import type { SampleKind } from '@/lib/sampling/samples';
 import type { Database } from '@/services/database/database';
 
-/** Reads the sample store. `SampleRepository` writes it. */
+// A run's start is stored as a sample whose `value` is its original `ts`. A wall clock change shifts `ts` with
+// the other samples, and `value` still identifies the run.
+const RUN_START_KIND = 'runStartMs';
+
 export interface HistoryRepository {
   getSeries(kind: SampleKind, timeWindow: HistoryWindow): Promise<HistorySeries>;
   /** Every stored interval of the window, oldest first. */
   getRows(timeWindow: HistoryWindow): Promise<HistoryRow[]>;
+  saveRunStart(startMs: number): Promise<void>;
+  /** Maps each saved `startMs` to its position in the current wall time. */
+  getRunStarts(): Promise<Map<number, number>>;
 }
 
 export function createHistoryRepository(database: Database): HistoryRepository {
@@ -26,10 +32,24 @@ export function createHistoryRepository(database: Database): HistoryRepository {
     async getRows({ startMs, endMs }) {
       const rows = await database.queryRows<{ ts: number; valuesJson: string }>(
         `SELECT ts, json_group_object(kind, value) AS valuesJson
-         FROM samples WHERE ts >= ? AND ts < ? GROUP BY ts ORDER BY ts`,
-        [startMs, endMs],
+         FROM samples WHERE kind != ? AND ts >= ? AND ts < ? GROUP BY ts ORDER BY ts`,
+        [RUN_START_KIND, startMs, endMs],
       );
       return rows.map(({ ts, valuesJson }) => ({ ts, values: JSON.parse(valuesJson) }));
+    },
+    async saveRunStart(startMs) {
+      await database.executeStatement('INSERT OR REPLACE INTO samples (kind, ts, value) VALUES (?, ?, ?)', [
+        RUN_START_KIND,
+        startMs,
+        startMs,
+      ]);
+    },
+    async getRunStarts() {
+      const rows = await database.queryRows<{ ts: number; value: number }>(
+        'SELECT ts, value FROM samples WHERE kind = ?',
+        [RUN_START_KIND],
+      );
+      return new Map(rows.map(({ ts, value }) => [value, ts]));
     },
   };
 }
