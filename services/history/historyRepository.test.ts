@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getHistoryWindow, HISTORY_RANGES } from '@/lib/history/ranges';
 import type { MetricSample } from '@/lib/sampling/samples';
