@@ -8,6 +8,7 @@ import { useSetting } from '@/contexts/SettingsContext';
 import { useLiveValue } from '@/hooks/live/useLiveValue';
 import { getCategoryGroups } from '@/lib/details/categoryGroups';
 import type { DetailField, DetailGroup } from '@/lib/details/fields';
+import { NOT_AVAILABLE } from '@/lib/format/quantities';
 import type { Category } from '@/lib/live/categories';
 
 import { FieldRow } from './FieldRow';
@@ -43,6 +44,7 @@ export function FieldList({ category, header }: { category: Category; header?: R
   const tempUnit = useSetting('tempUnit');
   const snapshot = useLiveValue((latest) => latest);
   const items = snapshot ? getCategoryGroups(category, snapshot, tempUnit).flatMap(getGroupItems) : [];
+  const hasCopyableValue = items.some((item) => item.type === 'field' && item.field.value !== NOT_AVAILABLE);
   return (
     <FlashList
       data={items}
@@ -53,9 +55,11 @@ export function FieldList({ category, header }: { category: Category; header?: R
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.groupEnd}
       ListFooterComponent={
-        <AppText variant="meta" isMuted isCentered style={styles.hint}>
-          Press and hold a value to copy it
-        </AppText>
+        hasCopyableValue ? (
+          <AppText variant="meta" isMuted isCentered style={styles.hint}>
+            Press and hold a value to copy it
+          </AppText>
+        ) : null
       }
     />
   );

@@ -7,7 +7,7 @@ import { getMeanFreqMHz, getMeanLoadPct, getPrimaryTemperature } from '@/lib/sys
 import { getSensorLabel } from '@/lib/system/labels';
 import type { CpuCluster, Snapshot } from '@/lib/system/snapshot';
 
-export interface LiveSeries {
+interface LiveSeries {
   label: string;
   tone: Tone;
   selectValue: ValueSelector;

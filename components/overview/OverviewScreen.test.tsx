@@ -29,10 +29,13 @@ async function pressAndSettle(element: Parameters<typeof fireEvent.press>[0]) {
 
 describe('Overview', () => {
   test('a tick renders only the rows whose value changed', async () => {
-    await renderApp();
+    const { platform } = await renderApp();
     rowSpy.mockClear();
 
-    for (let tick = 0; tick < 3; tick += 1) await advanceTime(1000);
+    for (const cpuUtilisation of [0.8, 0.9, 0.9, 1]) {
+      platform.deviceModule.state.cpuUtilisation = cpuUtilisation;
+      await advanceTime(1000);
+    }
 
     expect(['System', 'CPU', 'Battery', 'Display', 'Storage'].map(countRenders)).toEqual([0, 3, 0, 0, 0]);
   });
@@ -121,9 +124,10 @@ describe('Detail', () => {
   });
 
   test('a tick does not render a field whose value is unchanged', async () => {
-    await renderApp({ initialUrl: '/detail/cpu' });
+    const { platform } = await renderApp({ initialUrl: '/detail/cpu' });
     rowSpy.mockClear();
 
+    platform.deviceModule.state.cpuUtilisation = 1;
     await advanceTime(1000);
 
     expect(['Chip', 'Average frequency'].map(countRenders)).toEqual([0, 1]);

@@ -15,7 +15,7 @@ export type SourceUnit = 'pct' | 'MHz' | 'MB' | 'Bps' | 'C' | 'W';
 
 type Values = readonly (number | null)[];
 
-export interface ChartScale {
+interface ChartScale {
   unit: string;
   toAxisValue(sourceValue: number): number;
   toSourceValue(axisValue: number): number;
