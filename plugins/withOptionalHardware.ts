@@ -4,10 +4,14 @@ import { withAndroidManifest, type AndroidConfig, type ConfigPlugin } from 'expo
 const OPTIONAL_FEATURES = ['android.hardware.camera', 'android.hardware.camera.autofocus'];
 
 export function addOptionalFeatures({ manifest }: AndroidConfig.Manifest.AndroidManifest) {
-  const otherFeatures = (manifest['uses-feature'] ?? []).filter((feature) => !OPTIONAL_FEATURES.includes(feature.$['android:name']));
+  const otherFeatures = (manifest['uses-feature'] ?? []).filter(
+    (feature) => !OPTIONAL_FEATURES.includes(feature.$['android:name']),
+  );
   manifest['uses-feature'] = [
     ...otherFeatures,
-    ...OPTIONAL_FEATURES.map((name) => ({ $: { 'android:name': name, 'android:required': 'false' as const } })),
+    ...OPTIONAL_FEATURES.map((name) => ({
+      $: { 'android:name': name, 'android:required': 'false' as const },
+    })),
   ];
 }
 

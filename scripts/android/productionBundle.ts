@@ -17,7 +17,15 @@ function readJsonFile(path: string): unknown {
 
 /** Builds the production bundle and describes it. */
 export function exportProductionBundle() {
-  runExpo(['export', '--platform', 'android', '--source-maps', '--dump-assetmap', '--output-dir', OUTPUT_DIRECTORY]);
+  runExpo([
+    'export',
+    '--platform',
+    'android',
+    '--source-maps',
+    '--dump-assetmap',
+    '--output-dir',
+    OUTPUT_DIRECTORY,
+  ]);
   const bytecodeName = readdirSync(SCRIPT_DIRECTORY).find((fileName) => fileName.endsWith('.hbc'));
   if (!bytecodeName) throw new Error(`No .hbc file in ${SCRIPT_DIRECTORY}`);
   const bytecodePath = join(SCRIPT_DIRECTORY, bytecodeName);
@@ -25,6 +33,9 @@ export function exportProductionBundle() {
   return {
     bytecodeBytes: statSync(bytecodePath).size,
     sourcePaths: sourceMapSchema.parse(readJsonFile(`${bytecodePath}.map`)).sources,
-    fontNames: assets.filter(({ type }) => type === 'ttf').map(({ name }) => name).sort(),
+    fontNames: assets
+      .filter(({ type }) => type === 'ttf')
+      .map(({ name }) => name)
+      .sort(),
   };
 }
