@@ -5,6 +5,8 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 
+const BRAND_COLOR = '#2563EB';
+
 const config: ExpoConfig = {
   name: 'CoreGauge',
   slug: 'coregauge',
@@ -13,6 +15,7 @@ const config: ExpoConfig = {
   platforms: ['android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: BRAND_COLOR,
   android: {
     package: 'app.coregauge',
     versionCode: 1,
@@ -20,7 +23,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-foreground.png',
-      backgroundColor: '#2563EB',
+      backgroundColor: BRAND_COLOR,
     },
     permissions: [
       'ACCESS_NETWORK_STATE',
@@ -49,6 +52,7 @@ const config: ExpoConfig = {
         dark: { image: './assets/icon.png', backgroundColor: '#09090B' },
       },
     ],
+    './plugins/withGradleMemory.ts',
     './plugins/withOptionalHardware.ts',
     './plugins/withPrivacy.ts',
     './plugins/withShortcutQueries.ts',
