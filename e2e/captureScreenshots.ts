@@ -1,4 +1,4 @@
-// Usage: npm run screenshots [-- FEATURE... --only NAME,NAME --sizes small,phone --themes dark]
+// Usage: npm run screenshots [-- FEATURE... --only NAME,NAME --sizes small,phone --themes dark --font-scale 1.3]
 // Writes build/screenshots/NAME-SIZE-THEME.png for the states in each e2e/screens/FEATURE.ts.
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -12,6 +12,7 @@ import { listModulePaths } from '@/scripts/listModules';
 import { runInApp, VIEWPORTS } from './support/appPage';
 import { launchBrowser } from './support/browser';
 import { runWithDevServer } from './support/devServer';
+import { applyFontScale } from './support/fontScale';
 import type { ScreenState } from './support/screenState';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -21,14 +22,19 @@ const { values: options, positionals: featureNames } = parseArgs({
   allowPositionals: true,
   options: {
     only: { type: 'string' },
-    sizes: { type: 'string', default: Object.keys(VIEWPORTS).join() },
+    sizes: { type: 'string', default: 'small,phone,landscape,tablet' },
+    'font-scale': { type: 'string', default: '1' },
     themes: { type: 'string', default: 'light,dark' },
   },
 });
-const sizes = z.array(z.enum(['small', 'phone', 'landscape', 'tablet'])).parse(options.sizes.split(','));
+const sizes = z
+  .array(z.enum(['small', 'phone', 'landscape', 'tablet', 'tall']))
+  .parse(options.sizes.split(','));
 const themes = z.array(z.enum(['light', 'dark'])).parse(options.themes.split(','));
+const fontScale = z.coerce.number().min(1).max(2).parse(options['font-scale']);
 
 async function captureVariants(page: Page, name: string) {
+  if (fontScale > 1) await applyFontScale(page, fontScale);
   for (const size of sizes) {
     await page.setViewportSize(VIEWPORTS[size]);
     for (const theme of themes) {

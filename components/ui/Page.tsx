@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_MAX_WIDTH, SPACING } from '@/constants/design';
@@ -7,6 +7,10 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 import { useIsWideLayout } from './Columns';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+
+/** In a shorter window the keyboard leaves no room for a field between the header and the footer. */
+const MIN_HEIGHT_WITH_KEYBOARD = 480;
 
 interface PageProps extends PageHeaderProps {
   /** Pinned under the content and above the keyboard. */
@@ -23,6 +27,8 @@ export function Page({ footer, hasOwnScroll, isNarrow, children, ...headerProps 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isContentOnly = useWindowDimensions().height < MIN_HEIGHT_WITH_KEYBOARD && isKeyboardVisible;
   const columnStyle = [
     styles.column,
     {
@@ -32,7 +38,7 @@ export function Page({ footer, hasOwnScroll, isNarrow, children, ...headerProps 
   ];
   const insetStyle = {
     paddingTop: insets.top,
-    paddingBottom: insets.bottom,
+    paddingBottom: isKeyboardVisible ? 0 : insets.bottom,
     paddingRight: insets.right,
     // On a top-level screen the rail takes the left inset.
     paddingLeft: headerProps.isPushed ? insets.left : 0,
@@ -41,9 +47,7 @@ export function Page({ footer, hasOwnScroll, isNarrow, children, ...headerProps 
     // An edge-to-edge window is not resized for the keyboard, so the page pads itself.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
       <View style={[styles.fill, insetStyle]}>
-        <View style={columnStyle}>
-          <PageHeader {...headerProps} />
-        </View>
+        <View style={columnStyle}>{!isContentOnly && <PageHeader {...headerProps} />}</View>
         {hasOwnScroll ? (
           <View style={[columnStyle, styles.fill, styles.stack]}>{children}</View>
         ) : (
@@ -54,7 +58,7 @@ export function Page({ footer, hasOwnScroll, isNarrow, children, ...headerProps 
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={[columnStyle, styles.footer]}>{footer}</View> : null}
+        {footer && !isContentOnly ? <View style={[columnStyle, styles.footer]}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -22,6 +22,8 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, error, hint, suffix, characterLimit, ...inputProps }: TextFieldProps) {
   const { toneTexts } = useTheme();
+  // Code points, as zod counts them.
+  const characterCount = [...inputProps.value].length;
   const message = error ?? hint;
   return (
     <View style={styles.field}>
@@ -34,9 +36,9 @@ export function TextField({ label, error, hint, suffix, characterLimit, ...input
             variant="meta"
             isMuted
             isNumeric
-            color={inputProps.value.length > characterLimit ? toneTexts.danger : undefined}
+            color={characterCount > characterLimit ? toneTexts.danger : undefined}
           >
-            {`${inputProps.value.length.toLocaleString('en-GB')} / ${characterLimit.toLocaleString('en-GB')}`}
+            {`${characterCount.toLocaleString('en-GB')} / ${characterLimit.toLocaleString('en-GB')}`}
           </AppText>
         )}
       </View>

@@ -4,6 +4,8 @@ export const VIEWPORTS = {
   small: { width: 360, height: 640 },
   phone: { width: 412, height: 915 },
   landscape: { width: 800, height: 360 },
+  /** Shows the whole of a scrolling screen at the narrowest width. */
+  tall: { width: 360, height: 1800 },
   tablet: { width: 1280, height: 800 },
 };
 
