@@ -1,6 +1,7 @@
 import type { Services } from '@/services/createServices';
 
 import { seedHistory } from './history';
+import { seedLargeData } from './largeData';
 import { seedReports } from './reports';
 import { seedRuns } from './runs';
 import { seedShortcuts } from './shortcuts';
@@ -16,4 +17,5 @@ export async function seedDatabase(services: Services, scenarios: ReadonlySet<st
   await seedShortcuts(services, scenarios);
   await seedWidgets(services, scenarios);
   await seedHistory(services, scenarios);
+  await seedLargeData(services, scenarios);
 }

@@ -35,16 +35,17 @@ async function waitForBundle(baseUrl: string) {
   throw new Error(`${baseUrl} did not respond within ${STARTUP_TIMEOUT_MS} ms`);
 }
 
-/** Runs `operation` against `npm run dev`. DEV_SERVER_URL selects a server that is already running. */
+/** Runs `operation` against `npm run dev -- ...expoArgs`. DEV_SERVER_URL selects a server that is already running. */
 export async function runWithDevServer<Result>(
   operation: (baseUrl: string) => Promise<Result>,
+  expoArgs: readonly string[] = [],
 ): Promise<Result> {
   if (process.env.DEV_SERVER_URL) {
     await waitForBundle(process.env.DEV_SERVER_URL);
     return operation(process.env.DEV_SERVER_URL);
   }
   const port = await findFreePort();
-  const server = spawn('npm', ['run', 'dev', '--', '--port', String(port)], {
+  const server = spawn('npm', ['run', 'dev', '--', '--port', String(port), ...expoArgs], {
     env: { ...process.env, BROWSER: 'none' },
     stdio: ['ignore', 'ignore', 'inherit'],
     detached: true,
