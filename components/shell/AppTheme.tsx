@@ -4,6 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -40,9 +41,11 @@ export function AppTheme({ preference, children }: { preference: Settings['theme
   }, [isReady]);
 
   if (!isReady) return null;
+  const barIconStyle = theme.scheme === 'dark' ? 'light' : 'dark';
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barIconStyle} />
+      <NavigationBar style={barIconStyle} />
       <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
     </ThemeContext>
   );

@@ -10,12 +10,12 @@ import { seedWidgets } from './widgets';
 
 /** Stores the sample data that `scenarios` ask for. Seeds use fixed ids, so a reload duplicates nothing. */
 export async function seedDatabase(services: Services, scenarios: ReadonlySet<string>) {
+  await seedWidgets(services, scenarios);
   if (scenarios.has('database-error')) return;
   await seedRuns(services.runs, scenarios);
   await seedTestResults(services, scenarios);
   await seedReports(services, scenarios);
   await seedShortcuts(services, scenarios);
-  await seedWidgets(services, scenarios);
   await seedHistory(services, scenarios);
   await seedLargeData(services, scenarios);
 }

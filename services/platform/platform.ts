@@ -2,11 +2,11 @@ import type { BenchmarkEngine } from '@/lib/benchmark/engine';
 import type { AppLifecycle } from '@/lib/platform/appLifecycle';
 import type { Clock } from '@/lib/platform/clock';
 import type { DeviceModule } from '@/lib/system/deviceModule';
+import type { WidgetHost } from '@/lib/widgets/widgetHost';
 import type { SqlDriver } from '@/services/database/sqlDriver';
 import type { FileExchange } from '@/services/files/fileExchange';
 import type { HardwareControls } from '@/services/hardware/hardwareControls';
 import type { IntentLauncher } from '@/services/shortcuts/intentLauncher';
-import type { WidgetHost } from '@/services/widgets/widgetHost';
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
