@@ -24,6 +24,6 @@ export interface WidgetHost extends WidgetAlarm {
   listPlacedWidgets(): Promise<PlacedWidget[]>;
   /** Resolves to true if the launcher shows its prompt, which the user can still decline. */
   requestPin(type: WidgetType): Promise<boolean>;
-  /** Opens the system page for the exact-alarm permission. Resolves when the user returns. */
+  /** Opens the system page for the exact-alarm permission. It may resolve only when the user returns. */
   openPermissionPage(): Promise<void>;
 }

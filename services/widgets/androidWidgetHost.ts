@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { ActivityAction } from 'expo-intent-launcher';
 import { getWidgetInfo, requestPinWidget } from 'react-native-android-widget';
 
 import {
@@ -8,9 +8,9 @@ import {
   type PlacedWidget,
   type WidgetType,
 } from '@/lib/widgets/widgetCatalog';
+import type { WidgetHost } from '@/lib/widgets/widgetHost';
 import { loadWidgetAlarm } from '@/modules/device-system/widgetAlarm';
-
-import type { WidgetHost } from './widgetHost';
+import { createAndroidIntentLauncher } from '@/services/shortcuts/androidIntentLauncher';
 
 async function listWidgetsOfType(type: WidgetType): Promise<PlacedWidget[]> {
   const widgetInfos = await getWidgetInfo(WIDGET_CATALOG[type].providerName);
@@ -19,6 +19,7 @@ async function listWidgetsOfType(type: WidgetType): Promise<PlacedWidget[]> {
 
 export function createAndroidWidgetHost(): WidgetHost {
   const alarm = loadWidgetAlarm();
+  const intentLauncher = createAndroidIntentLauncher();
   return {
     readCapabilities: () => alarm.readCapabilities(),
     setAlarmInterval: (intervalMs) => alarm.setAlarmInterval(intervalMs),
@@ -26,9 +27,10 @@ export function createAndroidWidgetHost(): WidgetHost {
     listPlacedWidgets: async () => (await Promise.all(WIDGET_TYPES.map(listWidgetsOfType))).flat(),
     requestPin: (type) => requestPinWidget({ widgetName: WIDGET_CATALOG[type].providerName }),
     async openPermissionPage() {
-      await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
-        data: `package:${Constants.expoConfig?.android?.package}`,
-      });
+      const action = ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM;
+      const data = `package:${Constants.expoConfig?.android?.package}`;
+      const result = await intentLauncher.launchFirstIntent([{ action, data }]);
+      if (result === 'failed') throw new Error(`No activity started for action ${action}`);
     },
   };
 }
