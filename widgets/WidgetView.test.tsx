@@ -114,6 +114,11 @@ test('the ring covers the charged fraction of its circumference', () => {
   expect(Number(arcLength) / Number(circumference)).toBeCloseTo(0.82);
 });
 
+test('a gauge has a whole-number size, so that Android scales it without a margin', () => {
+  const { svgs } = drawWidget('storage', { size: WIDGET_SIZES.twoByOne });
+  expect(svgs).toEqual([expect.stringMatching(/^<svg [^>]*width="\d+" height="\d+"/)]);
+});
+
 test('the ring of an empty battery has no arc', () => {
   expect(drawWidget('battery', {}, createSnapshot({ battery: { pct: 0 } })).svgs.join()).not.toContain(
     'dasharray',

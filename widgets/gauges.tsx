@@ -18,8 +18,9 @@ function drawRect(x: number, y: number, width: number, height: number, radius: n
 }
 
 function Drawing({ canvas, width, height, shapes }: WidgetSize & { canvas: Canvas; shapes: string[] }) {
-  const size = { width: width * canvas.scale, height: height * canvas.scale };
-  const attributes = `width="${size.width}" height="${size.height}" viewBox="0 0 ${width} ${height}"`;
+  // AndroidSVG rounds its picture's size up, and fitting that picture to the view would shorten a thin bar.
+  const size = { width: Math.floor(width * canvas.scale), height: Math.floor(height * canvas.scale) };
+  const attributes = `width="${size.width}" height="${size.height}" viewBox="0 0 ${width} ${height}" preserveAspectRatio="none"`;
   const group = `<g fill="${canvas.accent}">${shapes.join('')}</g>`;
   return (
     <SvgWidget style={size} svg={`<svg xmlns="http://www.w3.org/2000/svg" ${attributes}>${group}</svg>`} />
@@ -35,13 +36,13 @@ export function RingGauge({
   pct: number | null;
   diameter: number;
 }) {
-  const centre = diameter / 2;
-  const radius = centre - RING_STROKE_WIDTH / 2;
+  const center = diameter / 2;
+  const radius = center - RING_STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * radius;
   const arcLength = toFraction(pct) * circumference;
-  const circle = `cx="${centre}" cy="${centre}" r="${radius}" fill="none" stroke="${canvas.accent}" stroke-width="${RING_STROKE_WIDTH}"`;
+  const circle = `cx="${center}" cy="${center}" r="${radius}" fill="none" stroke="${canvas.accent}" stroke-width="${RING_STROKE_WIDTH}"`;
   const track = `<circle ${circle} stroke-opacity="${TRACK_OPACITY}"/>`;
-  const arc = `<circle ${circle} stroke-linecap="round" stroke-dasharray="${arcLength} ${circumference}" transform="rotate(-90 ${centre} ${centre})"/>`;
+  const arc = `<circle ${circle} stroke-linecap="round" stroke-dasharray="${arcLength} ${circumference}" transform="rotate(-90 ${center} ${center})"/>`;
   // A dash of length 0 would still draw its round cap.
   return (
     <Drawing
