@@ -53,14 +53,17 @@ describe('an update', () => {
     expect(deviceState.readCounts).toEqual({ readVolumes: 1 });
   });
 
-  test.each(['cpu', 'traffic'] as const)('of the %s widget reads nothing in its first 3 s', async (type) => {
-    const { host, deviceState } = await startColdProcess();
-    host.addWidget(type);
-    await jest.advanceTimersByTimeAsync(2999);
-    expect(deviceState.totalReadCount).toBe(0);
-    await jest.advanceTimersByTimeAsync(1);
-    expect(deviceState.totalReadCount).toBeGreaterThan(0);
-  });
+  test.each(['cpu', 'temps', 'traffic'] as const)(
+    'of the %s widget reads nothing in its first 3 s',
+    async (type) => {
+      const { host, deviceState } = await startColdProcess();
+      host.addWidget(type);
+      await jest.advanceTimersByTimeAsync(2999);
+      expect(deviceState.totalReadCount).toBe(0);
+      await jest.advanceTimersByTimeAsync(1);
+      expect(deviceState.totalReadCount).toBeGreaterThan(0);
+    },
+  );
 
   test('of a new traffic widget shows Measuring, then the rates', async () => {
     const { host } = await startColdProcess();

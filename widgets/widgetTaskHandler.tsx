@@ -10,9 +10,9 @@ import type { Services } from '@/services/createServices';
 
 import { WidgetView, type WidgetReading } from './WidgetView';
 
-/** Starting the process raises the clock speed, and waking the phone starts other apps' traffic. */
+/** Starting the process raises the CPU's clock speed and temperature, and waking the phone starts other apps' traffic. */
 const STARTUP_DELAY_MS = 3000;
-const DELAYED_TYPES: readonly WidgetType[] = ['cpu', 'traffic'];
+const DELAYED_TYPES: readonly WidgetType[] = ['cpu', 'temps', 'traffic'];
 
 const SECTION_READERS: Record<WidgetType, (source: SystemSource) => Promise<Partial<WidgetSections>>> = {
   battery: async (source) => ({ battery: await source.readBattery() }),

@@ -9,7 +9,7 @@ export async function seedWidgets(services: Services, scenarios: ReadonlySet<str
   const { widgetHost, widgets, clock } = services;
   if (!(widgetHost instanceof FakeWidgetHost)) return;
   widgetHost.taskHandler = createWidgetTaskHandler(services);
-  if (!scenarios.has('populated')) return;
+  if (!scenarios.has('populated') || scenarios.has('database-error')) return;
 
   const lastUpdate = new Date(clock.getWallTimeMs() - UPDATE_AGE_MS).toISOString();
   for (const type of ['battery', 'cpu', 'temps'] as const) {
