@@ -1,8 +1,20 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import type { TestServices } from './createTestServices';
 import { pressButton } from './pressButton';
-import { advanceTime } from './renderApp';
+import { advanceTime, renderApp } from './renderApp';
+
+export async function startTest(testKind: string, options: Parameters<typeof renderApp>[0] = {}) {
+  const app = await renderApp({ initialUrl: `/tests/run/${testKind}`, ...options });
+  await pressButton('Start test');
+  return app;
+}
+
+export async function setForeground({ platform }: TestServices, isForeground: boolean) {
+  act(() => platform.appLifecycle.setForeground(isForeground));
+  await advanceTime(0);
+}
 
 /** Dispatches the navigation action of Android's Back button. */
 export async function pressSystemBack() {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { chooseOutcome, pressSystemBack, typeNote } from '@/test/hardwareTestActions';
+import { chooseOutcome, pressSystemBack, startTest, typeNote } from '@/test/hardwareTestActions';
 import { pressButton } from '@/test/pressButton';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
@@ -53,8 +53,7 @@ describe('a link to a test', () => {
 
 describe('result step', () => {
   async function openResultStep(scenarios: string[] = []) {
-    const app = await renderApp({ initialUrl: '/tests/run/multi_touch', scenarios });
-    await pressButton('Start test');
+    const app = await startTest('multi_touch', { scenarios });
     await pressButton('Finish');
     return { ...app, getSavedResults: () => app.services.testResults.getResultHistory('multi_touch', 9) };
   }

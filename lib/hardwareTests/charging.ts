@@ -2,7 +2,7 @@ import { formatCurrent } from '@/lib/format/quantities';
 import { getBatteryStatusLabel, getPowerSourceLabel } from '@/lib/system/labels';
 import type { Battery } from '@/lib/system/snapshot';
 
-type ChargingReading = Pick<Battery, 'status' | 'powerSource' | 'currentMA'>;
+export type ChargingReading = Pick<Battery, 'status' | 'powerSource' | 'currentMA'>;
 
 /** `idle`: a charger is connected but the battery takes no charge. `draining`: it still loses charge. */
 export type ChargerState = 'unknown' | 'unplugged' | 'charging' | 'full' | 'idle' | 'draining';
@@ -19,6 +19,17 @@ export function isChargerConnected(state: ChargerState): boolean {
   return state !== 'unknown' && state !== 'unplugged';
 }
 
+/**
+ * The reading with the highest current while a charger was connected, else null. The last one would be
+ * misleading: the current reverses a moment before Android reports the unplugging.
+ */
+export function selectPeakReading(peak: ChargingReading | null, reading: ChargingReading) {
+  if (!isChargerConnected(getChargerState(reading))) return peak;
+  if (peak === null || peak.currentMA === null) return reading;
+  return reading.currentMA !== null && reading.currentMA > peak.currentMA ? reading : peak;
+}
+
+/** `reading` is the peak reading, or the last one if no charger was connected. */
 export function describeCharging(reading: ChargingReading): string {
   const state = getChargerState(reading);
   if (state === 'unknown') return 'This phone does not report its charging state.';
@@ -27,7 +38,7 @@ export function describeCharging(reading: ChargingReading): string {
   const facts = [
     powerSource !== null && `Source: ${getPowerSourceLabel(powerSource)}.`,
     status !== 'unknown' && `Status: ${getBatteryStatusLabel(status)}.`,
-    currentMA !== null && `Current: ${formatCurrent(currentMA)}.`,
+    currentMA !== null && `Highest current: ${formatCurrent(currentMA)}.`,
   ];
   return facts.filter(Boolean).join(' ');
 }
