@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Banner, Button, ButtonRow, Card, IconTile } from '@/components/ui';
 import { SPACING } from '@/constants/design';
-import { useTheme } from '@/contexts/ThemeContext';
 
+import { NumberedSteps } from './NumberedSteps';
 import { ResultHistory } from './ResultHistory';
 import { SaveErrorBanner } from './SaveErrorBanner';
 import { TEST_GUIDES } from './testGuides';
@@ -15,20 +15,6 @@ interface InstructionsStepProps extends TestPageProps {
   onStart: () => void;
   /** Offered in the guided run only. */
   onSkip: () => void;
-}
-
-function NumberedStep({ number, text }: { number: number; text: string }) {
-  const { colors } = useTheme();
-  return (
-    <View accessible style={styles.step}>
-      <View style={[styles.stepNumber, { backgroundColor: colors.pressed }]}>
-        <AppText variant="metaStrong" isNumeric>
-          {number}
-        </AppText>
-      </View>
-      <AppText style={styles.text}>{text}</AppText>
-    </View>
-  );
 }
 
 export function InstructionsStep({
@@ -58,9 +44,7 @@ export function InstructionsStep({
             {purpose}
           </AppText>
         </View>
-        {steps.map((text, index) => (
-          <NumberedStep key={text} number={index + 1} text={text} />
-        ))}
+        <NumberedSteps steps={steps} />
         {group === 'screen' && (
           <AppText variant="caption" isMuted>
             The test fills the screen. Go back at any time to end it.
@@ -76,13 +60,5 @@ export function InstructionsStep({
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg, gap: SPACING.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  stepNumber: {
-    minWidth: 22,
-    minHeight: 22,
-    borderRadius: 11,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   text: { flex: 1 },
 });

@@ -26,7 +26,7 @@ export function SingleTestScreen() {
             icon="cellphone-remove"
             tone="neutral"
             title="Not on this phone"
-            message="This phone doesn’t have the hardware for this test."
+            message="It lacks the hardware for this test."
           >
             <Button label="See the other tests" onPress={() => router.dismissTo('/tests')} />
           </EmptyState>

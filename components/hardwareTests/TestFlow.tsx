@@ -105,7 +105,7 @@ export function TestFlow({
         title={isMidRun ? 'Stop testing?' : 'Leave without saving?'}
         message={
           isMidRun
-            ? 'The tests that you’ve finished stay saved. This one won’t be.'
+            ? 'Saved results are kept. Anything you haven’t saved is lost.'
             : 'This result and its note won’t be saved.'
         }
         confirmLabel={isMidRun ? 'Stop' : 'Leave'}

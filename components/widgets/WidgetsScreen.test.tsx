@@ -2,14 +2,15 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { saveFastRefreshChoice } from '@/lib/widgets/refreshSchedule';
+import { pressButton } from '@/test/pressButton';
 import { advanceTime, renderApp } from '@/test/renderApp';
 import { inspectPlacedWidget } from '@/test/widgetDrawing';
 
 const openWidgets = (...scenarios: string[]) => renderApp({ initialUrl: '/widgets', scenarios });
 const getFastSwitch = () => screen.getByRole('switch', { name: /Faster updates/ });
 
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
+async function pressFastSwitch() {
+  fireEvent.press(getFastSwitch());
   await advanceTime(100);
 }
 
@@ -20,8 +21,8 @@ async function openRoute(path: '/settings' | '/widgets') {
 
 async function clearAllData() {
   await openRoute('/settings');
-  await pressControl('button', /Clear all data/);
-  await pressControl('button', 'Clear data');
+  await pressButton(/Clear all data/);
+  await pressButton('Clear data');
   await openRoute('/widgets');
 }
 
@@ -45,7 +46,7 @@ describe('adding', () => {
   test('lists the widget with its last update', async () => {
     await openWidgets();
     expect(screen.getByText('No widgets yet')).toBeOnTheScreen();
-    await pressControl('button', 'Add Storage widget to home screen');
+    await pressButton('Add Storage widget to home screen');
     expect(screen.getByText(/^Updated: Today, \d\d:\d\d$/)).toBeOnTheScreen();
   });
 
@@ -57,7 +58,7 @@ describe('adding', () => {
 
   test('a refusal by the launcher is reported', async () => {
     await openWidgets('widget-host-error');
-    await pressControl('button', 'Add CPU widget to home screen');
+    await pressButton('Add CPU widget to home screen');
     expect(screen.getByText(/didn’t accept the widget/)).toBeOnTheScreen();
   });
 
@@ -89,7 +90,7 @@ describe('the permission', () => {
 
   test('turns faster updates on when the user allows it again on Android 13', async () => {
     await openWidgets('alarm-revoked');
-    await pressControl('button', 'Allow alarms');
+    await pressButton('Allow alarms');
     expect(getFastSwitch()).toBeChecked();
   });
 
@@ -102,7 +103,7 @@ describe('the permission', () => {
   test('says where to find its page when that does not open', async () => {
     const { platform } = await openWidgets();
     jest.spyOn(platform.widgetHost, 'openPermissionPage').mockRejectedValue(new Error('Injected fault'));
-    await pressControl('button', 'Allow alarms');
+    await pressButton('Allow alarms');
     expect(screen.getByText(/Search Android’s Settings/)).toBeOnTheScreen();
   });
 });
@@ -111,21 +112,21 @@ describe('the Faster updates switch', () => {
   test('starts the alarm where Android granted the permission by itself', async () => {
     const { platform } = await openWidgets('populated', 'alarm-pre-granted');
     expect(platform.widgetHost.isAlarmScheduled()).toBe(false);
-    await pressControl('switch', /Faster updates/);
+    await pressFastSwitch();
     expect(platform.widgetHost.isAlarmScheduled()).toBe(true);
   });
 
   test('stops the alarm when turned off', async () => {
     const { platform } = await openWidgets('populated', 'alarm-granted');
     expect(platform.widgetHost.isAlarmScheduled()).toBe(true);
-    await pressControl('switch', /Faster updates/);
+    await pressFastSwitch();
     expect(platform.widgetHost.isAlarmScheduled()).toBe(false);
   });
 
   test('stays off and says so when the choice cannot be stored', async () => {
     const { platform } = await openWidgets('alarm-pre-granted');
     jest.spyOn(platform.keyValueStore, 'setItem').mockRejectedValue(new Error('Injected fault'));
-    await pressControl('switch', /Faster updates/);
+    await pressFastSwitch();
     expect(getFastSwitch()).not.toBeChecked();
     expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
   });

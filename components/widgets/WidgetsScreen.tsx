@@ -1,11 +1,17 @@
-import { AppText, Columns, Page, Section, useIsWideLayout } from '@/components/ui';
+import { NumberedSteps } from '@/components/hardwareTests/NumberedSteps';
+import { AppText, Card, Columns, Page, Section, useIsWideLayout } from '@/components/ui';
 import { useWidgetStatus } from '@/hooks/widgets/useWidgetStatus';
 import { WIDGET_TYPES } from '@/lib/widgets/widgetCatalog';
 
-import { AddInstructions } from './AddInstructions';
 import { PlacedWidgets } from './PlacedWidgets';
 import { RefreshCard } from './RefreshCard';
 import { WidgetOffer } from './WidgetOffer';
+
+const ADD_STEPS = [
+  'Touch and hold an empty spot on your home screen.',
+  'Choose Widgets, then CoreGauge.',
+  'Drag a widget into place. Hold it again to resize it.',
+];
 
 export function WidgetsScreen() {
   const isWide = useIsWideLayout();
@@ -14,7 +20,9 @@ export function WidgetsScreen() {
   const areInstructionsFirst = !canPin && !isWide;
   const instructions = (
     <Section title="How to add one">
-      <AddInstructions />
+      <Card>
+        <NumberedSteps steps={ADD_STEPS} />
+      </Card>
     </Section>
   );
 

@@ -12,6 +12,9 @@ import type { ScreenState } from '@/e2e/support/screenState';
 
 const startTest = (page: Page) => clickButton(page, 'Start test');
 
+const waitForDenialSave = (page: Page) =>
+  page.getByRole('button', { name: 'Try again', disabled: false }).waitFor();
+
 /** A state that is reached by starting `test` and then running `continueTest`. */
 function createStartedState(
   name: string,
@@ -31,7 +34,7 @@ function createStartedState(
 }
 
 export const SCREEN_STATES: ScreenState[] = [
-  { name: 'tests-empty', path: '/tests' },
+  { name: 'tests-empty', path: '/tests', prepare: (page) => page.getByText('No results yet').waitFor() },
   { name: 'tests', path: '/tests', scenario: 'populated,findings' },
   { name: 'tests-unavailable', path: '/tests', scenario: 'database-error' },
   { name: 'test-instructions', path: '/tests/run/colour', scenario: 'populated' },
@@ -61,14 +64,26 @@ export const SCREEN_STATES: ScreenState[] = [
     await paintGrid(page, 0.85);
     await clickButton(page, 'Finish');
   }),
+  createStartedState('test-multi-touch-idle', 'multi_touch'),
   createStartedState('test-multi-touch', 'multi_touch', (page) => pressFingers(page, 4)),
   createStartedState('test-vibration', 'vibration'),
   createStartedState('test-flashlight', 'flashlight'),
-  createStartedState('test-camera-blocked', 'flashlight', undefined, 'camera-blocked'),
+  createStartedState('test-flashlight-off', 'flashlight', (page) => clickButton(page, 'Switch off')),
+  createStartedState('test-camera-denied', 'flashlight', waitForDenialSave, 'camera-denied'),
+  createStartedState('test-camera-blocked', 'flashlight', waitForDenialSave, 'camera-blocked'),
   createStartedState('test-camera-error', 'flashlight', undefined, 'camera-error'),
   createStartedState('test-charging', 'charging'),
   createStartedState('test-charging-connected', 'charging', undefined, 'charging'),
   { name: 'tests-guided', path: '/tests/all' },
+  {
+    name: 'tests-guided-stop',
+    path: '/tests/all',
+    async prepare(page) {
+      await clickButton(page, 'Skip');
+      await page.getByText('Test 2 of 8').waitFor();
+      await clickButton(page, 'Back');
+    },
+  },
   {
     name: 'tests-summary',
     path: '/tests/all',

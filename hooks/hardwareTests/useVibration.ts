@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 
 import { useOnTestHidden } from './useIsTestVisible';
+import { useTimeout } from './useTimeout';
 
 /** Two short pulses and a long one. The leading pause separates them from the tap on the button. */
 const PATTERN_MS = [300, 200, 250, 200, 250, 900];
@@ -14,11 +15,9 @@ export function useVibration() {
   const [isPlaying, setIsPlaying] = useState(true);
 
   useEffect(() => {
-    if (!isPlaying) return;
-    hardware.startVibration(PATTERN_MS);
-    const timer = setTimeout(() => setIsPlaying(false), PATTERN_DURATION_MS);
-    return () => clearTimeout(timer);
+    if (isPlaying) hardware.startVibration(PATTERN_MS);
   }, [hardware, isPlaying]);
+  useTimeout(() => setIsPlaying(false), isPlaying ? PATTERN_DURATION_MS : null);
 
   useOnTestHidden(() => {
     hardware.cancelVibration();
