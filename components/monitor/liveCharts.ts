@@ -97,7 +97,7 @@ export const BATTERY_POWER_CHART: LiveChart = {
   caption: 'Negative when draining',
   sourceUnit: 'W',
   series: [{ label: 'Battery power', tone: 'battery', selectValue: ({ battery }) => battery.powerW }],
-  unavailableMessage: 'This phone doesn’t report its battery current.',
+  unavailableMessage: 'No battery current is reported. Some phones need a few seconds unplugged first.',
 };
 
 function createTemperatureChart(title: string, caption: string, selectValue: ValueSelector): LiveChart {

@@ -53,8 +53,7 @@ function inferChargeDivisor(chargeCounter: number, pct: number): number | null {
 }
 
 /** Returns a converter of successive battery readings. It keeps the vendor units that it has detected. */
-export function createBatteryConverter() {
-  const convertCurrent = createCurrentConverter();
+export function createBatteryConverter(convertCurrent = createCurrentConverter()) {
   let chargeDivisor: number | null = null;
   let previousTempC: number | null = null;
 
@@ -80,7 +79,7 @@ export function createBatteryConverter() {
     const powerSource = POWER_SOURCES[raw.plugged ?? -1] ?? null;
     const capacityMAh = convertCharge(raw.chargeCounter, pct);
     const voltageMV = convertVoltage(raw.voltage);
-    const currentMA = convertCurrent(raw.currentNow, { pct, status, powerSource });
+    const currentMA = convertCurrent(raw.currentNow, { status, powerSource });
     const canEstimateFull = capacityMAh !== null && pct !== null && pct >= MIN_PCT_FOR_ESTIMATE;
     return {
       pct,

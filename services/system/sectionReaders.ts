@@ -1,5 +1,6 @@
 import type { Clock } from '@/lib/platform/clock';
 import { createBatteryConverter } from '@/lib/system/battery';
+import { createCurrentConverter } from '@/lib/system/batteryCurrent';
 import { convertDisplay, convertSystemInfo, convertThermalStatus } from '@/lib/system/deviceInfo';
 import type { DeviceModule } from '@/lib/system/deviceModule';
 import { EMPTY_SECTIONS, type SectionName, type Sections } from '@/lib/system/emptySections';
@@ -10,6 +11,7 @@ import { convertVolumes, createActivityConverter } from '@/lib/system/storage';
 import type { SectionReaders } from '@/lib/system/systemSource';
 
 import { cacheResult } from './cacheResult';
+import type { CalibrationRepository } from './calibrationRepository';
 import { createCpuReaderFactory } from './cpuReader';
 
 interface ReaderDependencies {
@@ -17,6 +19,7 @@ interface ReaderDependencies {
   clock: Clock;
   readFiles: DeviceModule['readFiles'];
   readTemps: SectionReaders['temps'];
+  calibrations?: CalibrationRepository;
 }
 
 async function readOrNull<Result>(read: () => Promise<Result>): Promise<Result | null> {
@@ -37,12 +40,17 @@ export function createSectionReadersFactory({
   clock,
   readFiles,
   readTemps,
+  calibrations,
 }: ReaderDependencies) {
   const getBuild = cacheResult(() => deviceModule.readBuild());
   const readBuild = () => readOrNull(getBuild);
   const readFile = async (path: string) => (await readOrNull(() => readFiles([path], true)))?.[0];
   const createCpuReader = createCpuReaderFactory(readFiles, readBuild);
-  const convertBattery = createBatteryConverter();
+  const getBatteryConverter = cacheResult(async () =>
+    createBatteryConverter(
+      createCurrentConverter(await calibrations?.loadCalibration(), calibrations?.saveCalibration),
+    ),
+  );
 
   return function createSectionReaders(): SectionReaders {
     const convertTraffic = createNetworkConverter();
@@ -52,7 +60,10 @@ export function createSectionReadersFactory({
       ram: guardSection('ram', async () =>
         convertMemory(await readOrNull(() => deviceModule.readMemory()), await readFile(MEMINFO_PATH)),
       ),
-      battery: guardSection('battery', async () => convertBattery(await deviceModule.readBattery())),
+      battery: guardSection('battery', async () => {
+        const convertBattery = await getBatteryConverter();
+        return convertBattery(await deviceModule.readBattery());
+      }),
       display: guardSection('display', async () => convertDisplay(await deviceModule.readDisplay())),
       storage: guardSection('storage', async () => convertVolumes(await deviceModule.readVolumes())),
       storageActivity: guardSection('storageActivity', async () =>

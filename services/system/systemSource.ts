@@ -5,6 +5,7 @@ import { TRAFFIC_WINDOW_MS } from '@/lib/system/network';
 import { resolveWithin } from '@/lib/system/resolveWithin';
 import type { SectionReaders, SystemSource } from '@/lib/system/systemSource';
 
+import type { CalibrationRepository } from './calibrationRepository';
 import { createSectionReadersFactory } from './sectionReaders';
 import { createThermalReader } from './thermalReader';
 
@@ -21,7 +22,12 @@ const SECOND_READ_DELAYS: { [Name in SectionName]?: (first: Sections[Name]) => n
     (rxTotalBytes ?? txTotalBytes) === null ? 0 : TRAFFIC_WINDOW_MS + TIMER_MARGIN_MS,
 };
 
-export function createSystemSource(deviceModule: DeviceModule, clock: Clock): SystemSource {
+/** Without `calibrations`, the battery current's unit and sign are detected anew in each process. */
+export function createSystemSource(
+  deviceModule: DeviceModule,
+  clock: Clock,
+  calibrations?: CalibrationRepository,
+): SystemSource {
   const isReadableByPath = new Map<string, boolean>();
 
   async function readFiles(paths: readonly string[], keepOpen: boolean) {
@@ -31,7 +37,13 @@ export function createSystemSource(deviceModule: DeviceModule, clock: Clock): Sy
   }
 
   const { readTemps, getIgnoredZones } = createThermalReader(readFiles);
-  const createSectionReaders = createSectionReadersFactory({ deviceModule, clock, readFiles, readTemps });
+  const createSectionReaders = createSectionReadersFactory({
+    deviceModule,
+    clock,
+    readFiles,
+    readTemps,
+    calibrations,
+  });
 
   async function readSection<Name extends SectionName>(name: Name): Promise<Sections[Name]> {
     const read: SectionReaders[Name] = createSectionReaders()[name];
