@@ -1,3 +1,5 @@
+import { calculateMean } from '@/lib/math/statistics';
+
 import { getSensorGroupLabel } from './labels';
 import type { Cpu, SensorGroup, Snapshot, SystemInfo, Temperature } from './snapshot';
 
@@ -13,26 +15,14 @@ export interface PrimaryTemperature {
 
 const PRIMARY_GROUPS: readonly SensorGroup[] = ['cpu', 'battery', 'gpu', 'surface'];
 
-/** Mean of the non-null entries; null when there is none. */
-export function getMean(values: readonly (number | null)[]): number | null {
-  let sum = 0;
-  let count = 0;
-  for (const value of values) {
-    if (value === null) continue;
-    sum += value;
-    count += 1;
-  }
-  return count > 0 ? sum / count : null;
-}
-
 /** Mean over the online cores. */
 export function getMeanLoadPct(cpu: Pick<Cpu, 'loadPct'>): number | null {
-  return getMean(cpu.loadPct);
+  return calculateMean(cpu.loadPct);
 }
 
 /** Mean over the online cores. */
 export function getMeanFreqMHz(cpu: Pick<Cpu, 'freqMHz'>): number | null {
-  return getMean(cpu.freqMHz);
+  return calculateMean(cpu.freqMHz);
 }
 
 function getHottestSensors({ temps, battery }: ThermalSections) {

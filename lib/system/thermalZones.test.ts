@@ -22,9 +22,12 @@ describe('zone types', () => {
     },
   );
 
-  test.each(['cpu-hw-trip-0', 'lmh-dcvs-01'])('%s is a constant', (sensor) => {
-    expect(createThermalZone(sensor, 0).typeRejection).toBe('constant');
-  });
+  test.each(['cpu-hw-trip-0', 'lmh-dcvs-01', 'ocp_gpu', 'soft_ocp_cpu1', 'batoilo', 'vdroop1', 'smpl_gm'])(
+    '%s is a constant',
+    (sensor) => {
+      expect(createThermalZone(sensor, 0).typeRejection).toBe('constant');
+    },
+  );
 
   test.each(['soc_max', 'soc-thmzone', 'qcom_battery'])('%s is a temperature', (sensor) => {
     expect(createThermalZone(sensor, 0).typeRejection).toBeNull();
@@ -60,6 +63,14 @@ describe('placeholders', () => {
 
   test('a warm zone that drops to 0 is ignored', () => {
     expect(convertSeries('charger', [33_000, 0])).toEqual([33, 'placeholder']);
+  });
+
+  test('a wireless-charging thermistor that starts above 90 °C is implausible', () => {
+    expect(convertSeries('pm1-wp-therm', [103_900])).toEqual(['implausible']);
+  });
+
+  test('a wireless-charging thermistor that rises above 90 °C is valid', () => {
+    expect(convertSeries('pm1-wp-therm', [60_000, 96_000])).toEqual([60, 96]);
   });
 
   test('a result above 150 °C is implausible', () => {

@@ -1,3 +1,5 @@
+import { calculateMedian } from '@/lib/math/statistics';
+
 import { isNearFreezing, parseInteger } from './rawValues';
 import { getSensorGroup } from './sensorNames';
 import type { SensorGroup, Temperature } from './snapshot';
@@ -28,11 +30,15 @@ export interface ThermalZone {
 }
 
 const NON_TEMPERATURE_TYPE = /vbat|ibat|bcl-lvl|vph-lvl|^(soc|socd|soc_usr|battery_cycle)$/;
-const CONSTANT_TYPE = /^lmh-dcvs|hw-trip/;
+/** Limits, not readings. Tensor chips also publish their over-current and under-voltage limits as zones. */
+const CONSTANT_TYPE = /^lmh-dcvs|hw-trip|^(soft_)?ocp_|^batoilo|^vdroop|^smpl_/;
 const SENTINELS = new Set([-274_000, -273_000, -127_000, -40_960, -40_000, -12_700, -40]);
 const MIN_PLAUSIBLE_C = -40;
 const MAX_PLAUSIBLE_C = 150;
 const COLD_DEVICE_C = 15;
+/** A wireless-charging thermistor that is not fitted can read over 100 °C on a cool phone. */
+const WIRELESS_CHARGER_TYPE = /wp[_-]therm/;
+const MAX_FIRST_WIRELESS_CHARGER_C = 90;
 
 function getDefaultRawValue(zoneType: string): number | null {
   if (/[_-]tz$/.test(zoneType)) return 37_000;
@@ -58,11 +64,10 @@ export function createThermalZone(sensor: string, zoneIndex: number): ThermalZon
 
 /** Median of the readings that are clearly in millidegrees; null when there is none. */
 function getReferenceC(rawValues: readonly (number | null)[]): number | null {
-  const sorted = rawValues
-    .filter((raw): raw is number => raw !== null && Math.abs(raw) > 1500 && !SENTINELS.has(raw))
-    .sort((left, right) => left - right);
-  const median = sorted[Math.floor(sorted.length / 2)];
-  return median === undefined ? null : median / 1000;
+  const median = calculateMedian(
+    rawValues.filter((raw) => raw !== null && Math.abs(raw) > 1500 && !SENTINELS.has(raw)),
+  );
+  return median === null ? null : median / 1000;
 }
 
 /** Infers the unit from the magnitude. Where two units fit, the device's other zones decide. */
@@ -99,6 +104,9 @@ function convertReading(
   if (divisor === null) return 'unknown_unit';
   const tempC = raw / divisor;
   if (tempC <= MIN_PLAUSIBLE_C || tempC > MAX_PLAUSIBLE_C) return 'implausible';
+  const isFirstReading = zone.previousC === null;
+  if (isFirstReading && tempC > MAX_FIRST_WIRELESS_CHARGER_C && WIRELESS_CHARGER_TYPE.test(zone.sensor))
+    return 'implausible';
   // Whole degrees stay provisional: a later, larger reading can show that the unit is finer.
   if (divisor !== 1) zone.divisor = divisor;
   zone.previousC = tempC;
