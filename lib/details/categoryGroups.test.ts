@@ -88,7 +88,7 @@ test('Battery lists charge, power and condition', () => {
       'Remaining charge': '4,000 mAh',
       'Battery saver': 'Off',
     },
-    Power: { Voltage: '4.00 V', Current: '-500 mA', Power: '-2.0 W' },
+    Power: { Voltage: '4.00 V', Current: '−500 mA', Power: '−2.0 W' },
     Condition: {
       Health: 'Good',
       Temperature: '30.0 °C',

@@ -20,7 +20,7 @@ test.each([
   ['formatBytes', 99_960, '100 kB'],
   ['formatByteRate', 1_200_000, '1.2 MB/s'],
   ['formatInteger', 1_234_567, '1,234,567'],
-  ['formatInteger', -123, '-123'],
+  ['formatInteger', -123, '−123'],
   ['formatDuration', 0, '0 s'],
   ['formatDuration', 59.6, '1 min'],
   ['formatDuration', 384, '6 min 24 s'],
@@ -28,8 +28,8 @@ test.each([
   ['formatDuration', 274_320, '3 d 4 h'],
   ['formatClock', 384.9, '06:24'],
   ['formatCharge', 3510, '3,510 mAh'],
-  ['formatCurrent', -1412, '-1,412 mA'],
-  ['formatPower', -1.68, '-1.7 W'],
+  ['formatCurrent', -1412, '−1,412 mA'],
+  ['formatPower', -1.68, '−1.7 W'],
   ['formatPower', -0.01, '0.0 W'],
   ['formatVoltage', 4123, '4.12 V'],
   ['formatRefreshRate', 59.94, '60 Hz'],
@@ -54,7 +54,7 @@ test('formatInteger agrees with Intl', () => {
   fc.assert(
     fc.property(
       fc.maxSafeInteger(),
-      (value) => formatters.formatInteger(value) === value.toLocaleString('en-GB'),
+      (value) => formatters.formatInteger(value) === value.toLocaleString('en-GB').replace('-', '−'),
     ),
     PROPERTY_OPTIONS,
   );

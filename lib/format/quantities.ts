@@ -11,10 +11,10 @@ function isAvailable(value: Quantity): value is number {
   return Number.isFinite(value);
 }
 
-/** `toFixed` without a negative zero. */
+/** `toFixed` with the minus sign U+2212, and without a negative zero. */
 function formatDecimal(value: number, fractionDigits: number): string {
-  const text = value.toFixed(fractionDigits);
-  return Number(text) === 0 ? (0).toFixed(fractionDigits) : text;
+  const text = Math.abs(value).toFixed(fractionDigits);
+  return value < 0 && Number(text) !== 0 ? `−${text}` : text;
 }
 
 function padTwoDigits(value: number): string {
@@ -103,12 +103,12 @@ export function formatCharge(chargeMAh: Quantity): string {
   return isAvailable(chargeMAh) ? `${formatInteger(chargeMAh)} mAh` : NOT_AVAILABLE;
 }
 
-/** "-412 mA" */
+/** "−412 mA" */
 export function formatCurrent(currentMA: Quantity): string {
   return isAvailable(currentMA) ? `${formatInteger(currentMA)} mA` : NOT_AVAILABLE;
 }
 
-/** "-1.7 W" */
+/** "−1.7 W" */
 export function formatPower(powerW: Quantity): string {
   return isAvailable(powerW) ? `${formatDecimal(powerW, 1)} W` : NOT_AVAILABLE;
 }
