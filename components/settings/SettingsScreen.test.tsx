@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createRun } from '@/test/createRun';
 import { advanceTime, renderApp } from '@/test/renderApp';
@@ -26,6 +27,35 @@ it('says when a setting cannot be stored', async () => {
   jest.spyOn(platform.keyValueStore, 'setItem').mockRejectedValue(new Error('ENOSPC'));
   await pressControl('tab', '°F');
   expect(screen.getByText(/This setting couldn’t be saved/)).toBeOnTheScreen();
+});
+
+describe('a typed refresh interval', () => {
+  const typeInterval = (text: string) =>
+    fireEvent.changeText(screen.getByLabelText('Refresh interval'), text);
+  const hideKeyboard = () => act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
+
+  it('is stored when Back hides the keyboard', async () => {
+    const { services } = await renderApp({ initialUrl: '/settings' });
+    typeInterval('2000');
+    await hideKeyboard();
+    expect((await services.settings.loadSettings()).refreshMs).toBe(2000);
+  });
+
+  it('is stored when another tab is selected', async () => {
+    const { services } = await renderApp({ initialUrl: '/settings' });
+    typeInterval('2000');
+    await pressControl('tab', 'Overview');
+    expect((await services.settings.loadSettings()).refreshMs).toBe(2000);
+  });
+
+  it('has no clamp message after Clear all data', async () => {
+    await renderApp({ initialUrl: '/settings' });
+    typeInterval('100');
+    await hideKeyboard();
+    expect(screen.getByText(/That’s too fast/)).toBeOnTheScreen();
+    await clearAllData();
+    expect(screen.queryByText(/That’s too fast/)).toBeNull();
+  });
 });
 
 describe('Clear all data', () => {
