@@ -10,13 +10,13 @@ import { useLiveValue } from '@/hooks/live/useLiveValue';
 import { CATEGORY_TITLES, parseCategory, type Category } from '@/lib/live/categories';
 import { hasEstimatedLoad } from '@/lib/live/summaries';
 
-import { CategoryHighlights } from './CategoryHighlights';
+import { CategoryHighlights, hasChart } from './CategoryHighlights';
 import { FieldList } from './FieldList';
 
 function CategoryContent({ category }: { category: Category }) {
   const isWide = useIsWideLayout();
   const highlights = <CategoryHighlights category={category} />;
-  if (!isWide) return <FieldList category={category} header={highlights} />;
+  if (!isWide || !hasChart(category)) return <FieldList category={category} header={highlights} />;
   return (
     <View style={styles.columns}>
       <ScrollView style={styles.column} contentContainerStyle={styles.highlights}>
@@ -39,6 +39,7 @@ export function DetailScreen() {
       title={CATEGORY_TITLES[category]}
       headerRight={isEstimated && <EstimatedBadge />}
       isPushed
+      isNarrow={!hasChart(category)}
       hasOwnScroll
     >
       {hasSnapshot ? <CategoryContent category={category} /> : <SkeletonRows rowCount={5} />}

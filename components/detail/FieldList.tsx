@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, RowGroupItem, SectionHeading } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import { useSetting } from '@/contexts/SettingsContext';
+import { useIsWarmingUp } from '@/hooks/live/useIsWarmingUp';
 import { useLiveValue } from '@/hooks/live/useLiveValue';
 import { getCategoryGroups } from '@/lib/details/categoryGroups';
 import type { DetailField, DetailGroup } from '@/lib/details/fields';
-import { NOT_AVAILABLE } from '@/lib/format/quantities';
 import type { Category } from '@/lib/live/categories';
+import { getDisplayedValue, isReading } from '@/lib/live/liveSamples';
 
 import { FieldRow } from './FieldRow';
 
@@ -17,11 +18,11 @@ type ListItem =
   | { type: 'heading'; key: string; title: string }
   | { type: 'field'; key: string; field: DetailField; isFirst: boolean; isLast: boolean };
 
-function getGroupItems({ title, fields }: DetailGroup): ListItem[] {
+function getGroupItems({ title, fields }: DetailGroup, isWarmingUp: boolean): ListItem[] {
   const fieldItems = fields.map((field, index): ListItem => ({
     type: 'field',
     key: `${title}/${index}`,
-    field,
+    field: { ...field, value: getDisplayedValue(field.value, isWarmingUp) },
     isFirst: index === 0,
     isLast: index === fields.length - 1,
   }));
@@ -43,8 +44,10 @@ function renderItem({ item }: ListRenderItemInfo<ListItem>) {
 export function FieldList({ category, header }: { category: Category; header?: ReactElement }) {
   const tempUnit = useSetting('tempUnit');
   const snapshot = useLiveValue((latest) => latest);
-  const items = snapshot ? getCategoryGroups(category, snapshot, tempUnit).flatMap(getGroupItems) : [];
-  const hasCopyableValue = items.some((item) => item.type === 'field' && item.field.value !== NOT_AVAILABLE);
+  const isWarmingUp = useIsWarmingUp();
+  const groups = snapshot ? getCategoryGroups(category, snapshot, tempUnit) : [];
+  const items = groups.flatMap((group) => getGroupItems(group, isWarmingUp));
+  const hasCopyableValue = items.some((item) => item.type === 'field' && isReading(item.field.value));
   return (
     <FlashList
       data={items}

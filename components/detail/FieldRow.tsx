@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { showToast, ValueRow } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import type { DetailField } from '@/lib/details/fields';
-import { NOT_AVAILABLE } from '@/lib/format/quantities';
+import { isReading } from '@/lib/live/liveSamples';
 
 const COPY_ACTIONS = [
   { name: 'longpress', label: 'Copy value' },
@@ -13,8 +13,7 @@ const COPY_ACTIONS = [
 /** Memoised on its text, so that a tick renders only the rows whose value changed. */
 export const FieldRow = memo(function FieldRow({ label, value, caption }: DetailField) {
   const { copyText, playLongPressHaptic } = useServices();
-  if (value === NOT_AVAILABLE)
-    return <ValueRow label={label} caption={caption} value={value} isUnavailable />;
+  if (!isReading(value)) return <ValueRow label={label} caption={caption} value={value} isUnavailable />;
 
   async function copyValue() {
     playLongPressHaptic();

@@ -4,10 +4,13 @@ import { Ring } from '@/components/charts';
 import { CATEGORY_ICONS } from '@/components/overview/categoryIcons';
 import { AppText, Card, IconTile } from '@/components/ui';
 import { SPACING } from '@/constants/design';
+import { useSetting } from '@/contexts/SettingsContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { useCategorySummary } from '@/hooks/live/useCategorySummary';
-import { formatPercent, NOT_AVAILABLE } from '@/lib/format/quantities';
+import { useLiveState } from '@/hooks/live/useLiveState';
+import { formatPercent } from '@/lib/format/quantities';
 import type { Category } from '@/lib/live/categories';
+import { isReading } from '@/lib/live/liveSamples';
+import { getLiveSummary } from '@/lib/live/liveSummary';
 
 const RING_SIZE = 112;
 /** The ring has a fixed size, so the text inside it can grow only this much. */
@@ -38,10 +41,10 @@ function PercentRing({ category, pct }: { category: Category; pct: number }) {
 
 /** Leads with the category's key value: a percentage in a ring, or else a large headline. */
 export function HeroCard({ category }: { category: Category }) {
-  const summary = useCategorySummary(category);
-  if (!summary) return null;
+  const tempUnit = useSetting('tempUnit');
+  const summary = useLiveState((state) => getLiveSummary(category, state, tempUnit));
   const { headline, caption, pct, isEstimated } = summary;
-  const isAvailable = headline !== NOT_AVAILABLE;
+  const isAvailable = isReading(headline);
   return (
     <Card style={styles.card}>
       {pct === null ? (

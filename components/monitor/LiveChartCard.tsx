@@ -6,7 +6,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useLiveState } from '@/hooks/live/useLiveState';
 import { NOT_AVAILABLE } from '@/lib/format/quantities';
 import { formatSourceValue } from '@/lib/live/chartScale';
-import { getSeries, isWarmingUp, padSamples } from '@/lib/live/liveSamples';
+import { getDisplayedValue, getSeries, isWarmingUp, MEASURING, padSamples } from '@/lib/live/liveSamples';
 import { formatSampleTime } from '@/lib/live/timeLabels';
 
 import { EstimatedBadge } from './EstimatedBadge';
@@ -38,8 +38,9 @@ export function LiveChartCard({ chart, height, children }: LiveChartCardProps) {
   }));
   const hasValues = series.some(({ values }) => values.some((value) => value !== null));
   if (!hasValues && chart.unavailableMessage) {
-    return isWarmingUp(samples) ? (
-      <NoDataCard title={title} status="Measuring…" message="Waiting for the first reading." />
+    // Gaps are omitted, so that a source already known to be unreadable stays so after a pause.
+    return isWarmingUp(samples.filter((sample) => sample.snapshot)) ? (
+      <NoDataCard title={title} status={MEASURING} message="Waiting for the first reading." />
     ) : (
       <NoDataCard title={title} status={NOT_AVAILABLE} message={chart.unavailableMessage} />
     );
@@ -47,7 +48,10 @@ export function LiveChartCard({ chart, height, children }: LiveChartCardProps) {
 
   const stats = chart.series.map(({ label, selectValue }) => ({
     label,
-    value: formatSourceValue(selectValue(snapshot), sourceUnit, tempUnit),
+    value: getDisplayedValue(
+      formatSourceValue(selectValue(snapshot), sourceUnit, tempUnit),
+      isWarmingUp(samples),
+    ),
   }));
   return (
     <ChartCard

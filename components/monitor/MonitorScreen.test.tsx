@@ -88,6 +88,18 @@ describe('live charts', () => {
     expect(screen.getByLabelText(/^Network, Measuring…/)).toBeOnTheScreen();
   });
 
+  test('a rate reads as loading after a return from the background', async () => {
+    const { platform } = await renderMonitor();
+    await advanceTime(5000);
+    platform.appLifecycle.setForeground(false);
+    await advanceTime(5000);
+
+    platform.appLifecycle.setForeground(true);
+    await advanceTime(50);
+
+    expect(screen.getByLabelText('Download, Measuring…')).toBeOnTheScreen();
+  });
+
   test('each unreadable source says so', async () => {
     await renderMonitor({ scenarios: ['restricted'] });
     await advanceTime(3000);

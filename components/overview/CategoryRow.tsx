@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, IconTile, RowContainer } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import { useSetting } from '@/contexts/SettingsContext';
-import { useLiveValue } from '@/hooks/live/useLiveValue';
-import { NOT_AVAILABLE } from '@/lib/format/quantities';
+import { useLiveState } from '@/hooks/live/useLiveState';
 import { CATEGORY_TITLES, type Category } from '@/lib/live/categories';
-import { getCategorySummary } from '@/lib/live/summaries';
+import { isReading } from '@/lib/live/liveSamples';
+import { getLiveSummary } from '@/lib/live/liveSummary';
 
 import { CATEGORY_ICONS } from './categoryIcons';
 import { CategoryIndicator, hasIndicator } from './CategoryIndicator';
@@ -26,16 +26,15 @@ interface CategoryRowProps {
 export function CategoryRow({ category, isExpanded = false }: CategoryRowProps) {
   const tempUnit = useSetting('tempUnit');
   const { width, fontScale } = useWindowDimensions();
-  const summary = useLiveValue((snapshot) => {
-    const { value, headline, caption, pct, isEstimated } = getCategorySummary(category, snapshot, tempUnit);
+  const summary = useLiveState((state) => {
+    const { value, headline, caption, pct, isEstimated } = getLiveSummary(category, state, tempUnit);
     if (!isExpanded) return { value, pct, isEstimated, caption: null };
     return { value: HEADLINE_CATEGORIES.includes(category) ? headline : value, pct, isEstimated, caption };
   });
-  if (!summary) return null;
 
   const { value, caption, pct, isEstimated } = summary;
   const label = CATEGORY_TITLES[category] + (isEstimated ? ' · estimated' : '');
-  const isAvailable = value !== NOT_AVAILABLE;
+  const isAvailable = isReading(value);
   const rowIndicatorStyle =
     width / fontScale < COMPACT_MAX_WIDTH ? styles.compactIndicator : styles.indicator;
   return (

@@ -1,11 +1,17 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import * as texts from '@/components/ui/AppText';
 import * as rows from '@/components/ui/ListRow';
 import * as summaries from '@/lib/live/summaries';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 // The spies count renders and selector calls, and keep the real implementations.
+jest.mock('@/components/ui/AppText', () => {
+  const actual = jest.requireActual('@/components/ui/AppText');
+  return { ...actual, AppText: jest.fn(actual.AppText) };
+});
 jest.mock('@/components/ui/ListRow', () => {
   const actual = jest.requireActual('@/components/ui/ListRow');
   return { ...actual, RowContainer: jest.fn(actual.RowContainer) };
@@ -15,6 +21,7 @@ jest.mock('@/lib/live/summaries', () => {
   return { ...actual, getCategorySummary: jest.fn(actual.getCategorySummary) };
 });
 
+const textSpy = jest.mocked(texts.AppText);
 const rowSpy = jest.mocked(rows.RowContainer);
 const selectorSpy = jest.mocked(summaries.getCategorySummary);
 
@@ -82,6 +89,12 @@ describe('Overview', () => {
     }
   });
 
+  test('rows read as loading before the first sample', async () => {
+    await renderApp({ prepare: ({ platform }) => (platform.deviceModule.state.faults.readFiles = 'hang') });
+
+    expect(screen.getAllByRole('button', { name: /, Measuring…$/ })).toHaveLength(8);
+  });
+
   test('a row opens its Detail screen', async () => {
     const { getPathname } = await renderApp();
 
@@ -140,11 +153,43 @@ describe('Detail', () => {
     expect(screen.getAllByRole('button', { name: /°C/ }).length).toBeLessThan(30);
   });
 
+  test('a rate reads as loading until its first window has passed', async () => {
+    await renderApp({ initialUrl: '/detail/network' });
+
+    expect(screen.getByText('Download')).toBeOnTheScreen();
+    expect(screen.queryAllByText('Not available')).toEqual([]);
+  });
+
+  test('an unreadable field shows "Not available" after the warm-up', async () => {
+    await renderApp({ initialUrl: '/detail/network', scenarios: ['restricted'] });
+    await advanceTime(3000);
+
+    expect(screen.queryAllByText('Measuring…')).toEqual([]);
+    expect(screen.getAllByText('Not available').length).toBeGreaterThan(0);
+  });
+
   test('an unknown category shows the not-found screen', async () => {
     await renderApp({ initialUrl: '/detail/gpu' });
 
     expect(screen.getByRole('heading', { name: 'This page doesn’t exist' })).toBeOnTheScreen();
   });
+});
+
+test('hidden tabs render nothing during a benchmark run', async () => {
+  const { services } = await renderApp({ scenarios: ['populated'] });
+  for (const name of ['Monitor', 'Tests', 'Shortcuts', 'Reports', 'Widgets', 'Settings', 'Benchmark']) {
+    await pressAndSettle(screen.getByRole('tab', { name }));
+  }
+  // A static screen covers the tabs in place of the run screen, so that any render is a hidden tab's.
+  act(() => router.push('/about'));
+  void services.runController.startRun({ kind: 'cpu' });
+  await advanceTime(1000);
+  textSpy.mockClear();
+
+  for (let second = 0; second < 25; second += 1) await advanceTime(1000);
+
+  expect(services.runController.getState().phase).toBe('running');
+  expect(textSpy.mock.calls.map(([{ children }]) => children)).toEqual([]);
 });
 
 test.each(['/', '/detail/temps', '/detail/battery', '/monitor'])(

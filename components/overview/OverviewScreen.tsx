@@ -1,5 +1,5 @@
 import { HealthSummaryCard } from '@/components/health/HealthSummaryCard';
-import { Badge, Card, Columns, Page, RowGroup, SkeletonRows, useIsWideLayout } from '@/components/ui';
+import { Badge, Card, Columns, Page, RowGroup, useIsWideLayout } from '@/components/ui';
 import { useLiveValue } from '@/hooks/live/useLiveValue';
 import { CATEGORIES } from '@/lib/live/categories';
 import { getDeviceLabel } from '@/lib/system/derived';
@@ -39,7 +39,7 @@ export function OverviewScreen() {
       headerRight={isLive && <Badge label="Live" tone="success" hasDot />}
     >
       <HealthSummaryCard />
-      {isLive ? <CategoryList /> : <SkeletonRows rowCount={CATEGORIES.length} />}
+      <CategoryList />
     </Page>
   );
 }

@@ -29,6 +29,7 @@ export const SCREEN_STATES: ScreenState[] = [
     scenario,
     prepare: skipWarmUp,
   })),
+  { name: 'detail-network-measuring', path: '/detail/network', scenario: 'restricted' },
   ...createDetailStates(undefined, CATEGORIES),
   ...createDetailStates('restricted', ['cpu', 'battery', 'temps', 'network']),
   ...createDetailStates('exact-load', ['cpu', 'storage']),

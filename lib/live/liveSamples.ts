@@ -1,6 +1,8 @@
+import { NOT_AVAILABLE } from '@/lib/format/quantities';
 import type { Snapshot } from '@/lib/system/snapshot';
 
 export const LIVE_SAMPLE_COUNT = 60;
+export const MEASURING = 'Measuring…';
 /** A rate has no value until its counter has been read over a window of 2 s. */
 const WARM_UP_MS = 2500;
 
@@ -42,12 +44,18 @@ export function getSampleAgeMs(samples: readonly LiveSample[], index: number): n
   return samples.slice(index + 1).reduce((ageMs, { intervalMs }) => ageMs + intervalMs, 0);
 }
 
-/** True while too little has been sampled, since launch or a long pause, to call a source unreadable. */
+/** True while too little has been sampled, since launch or the last gap, to call a source unreadable. */
 export function isWarmingUp(samples: readonly LiveSample[]): boolean {
-  return (
-    getSampleAgeMs(
-      samples.filter(({ snapshot }) => snapshot !== null),
-      0,
-    ) < WARM_UP_MS
-  );
+  const lastGapIndex = samples.map(({ snapshot }) => snapshot).lastIndexOf(null);
+  return getSampleAgeMs(samples, lastGapIndex + 1) < WARM_UP_MS;
+}
+
+/** During the warm-up, a formatted value that is missing is shown as pending. */
+export function getDisplayedValue(value: string, isPending: boolean): string {
+  return isPending && value === NOT_AVAILABLE ? MEASURING : value;
+}
+
+/** False for NOT_AVAILABLE and MEASURING. */
+export function isReading(value: string): boolean {
+  return value !== NOT_AVAILABLE && value !== MEASURING;
 }

@@ -81,6 +81,17 @@ test('a buffer that is not full is labelled as a full one at the current interva
   expect(formatSampleTime(padSamples(store.getState().samples, 1000), 0)).toBe('59 s ago');
 });
 
+test.each([
+  [61_000, '61 s ago'],
+  [118_000, '1 min 58 s ago'],
+])('an age of %i ms is labelled "%s"', (ageMs, expected) => {
+  const { store, emitSnapshot } = createConnectedStore();
+  emitSnapshot(0);
+  emitSnapshot(ageMs);
+
+  expect(formatSampleTime(store.getState().samples, 0)).toBe(expected);
+});
+
 test('a paused chart is labelled with the time of day', () => {
   const { store, emitSnapshot } = createConnectedStore();
   emitSnapshot(0);
@@ -90,14 +101,14 @@ test('a paused chart is labelled with the time of day', () => {
   expect(formatSampleTime(store.getState().samples, 0, pausedAt)).toBe('14:02:26');
 });
 
-test('the warm-up starts again after a pause that empties the buffer', () => {
+test.each([4000, 600_000])('the warm-up starts again after a pause of %i ms', (pauseMs) => {
   const { store, emitSnapshot, pauseSampler } = createConnectedStore();
   emitSnapshot(0);
   emitSnapshot(3000);
   expect(isWarmingUp(store.getState().samples)).toBe(false);
 
   pauseSampler();
-  emitSnapshot(600_000);
+  emitSnapshot(pauseMs);
 
   expect(isWarmingUp(store.getState().samples)).toBe(true);
 });

@@ -4,6 +4,9 @@ import { formatDuration } from '@/lib/format/quantities';
 
 import { getSampleAgeMs, type LiveSample } from './liveSamples';
 
+/** Timer jitter would otherwise switch the axis between "59 s", "1 min" and "1 min 1 s". */
+const MAX_AGE_IN_SECONDS = 99;
+
 /** "14:02:31", in the phone's time zone. */
 export function formatTimeWithSeconds(instant: string | number): string {
   return format(instant, 'HH:mm:ss');
@@ -18,5 +21,7 @@ export function formatRefreshInterval(refreshMs: number): string {
 export function formatSampleTime(samples: readonly LiveSample[], index: number, pausedAt?: string): string {
   const ageMs = getSampleAgeMs(samples, index);
   if (pausedAt) return formatTimeWithSeconds(Date.parse(pausedAt) - ageMs);
-  return ageMs === 0 ? 'now' : `${formatDuration(Math.max(1, ageMs / 1000))} ago`;
+  if (ageMs === 0) return 'now';
+  const ageS = Math.max(1, Math.round(ageMs / 1000));
+  return `${ageS <= MAX_AGE_IN_SECONDS ? `${ageS} s` : formatDuration(ageS)} ago`;
 }
