@@ -5,5 +5,6 @@ export const MAX_REPORT_BYTES = 10_000_000;
 export interface PickedFile {
   /** Null when the file's provider does not report a size. */
   sizeBytes: number | null;
-  readBytes(): Promise<Uint8Array>;
+  /** Without a known size, it stops after `maxByteCount` bytes. */
+  readBytes(maxByteCount: number): Promise<Uint8Array>;
 }

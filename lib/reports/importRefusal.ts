@@ -5,6 +5,7 @@ import { formatBytes } from '@/lib/format/quantities';
 import { MAX_REPORT_BYTES, REPORT_VERSION } from './fileFormat';
 
 const MAX_QUOTED_LENGTH = 40;
+const OVER_LIMIT_TEXT = `over the ${MAX_REPORT_BYTES / 1e6} MB limit`;
 
 const TYPE_NAMES: Record<string, string> = {
   array: 'a list',
@@ -24,6 +25,7 @@ export const REFUSAL_TITLE = 'Not a valid report';
 
 export const REFUSAL_CAUSES = {
   empty: 'The file is empty.',
+  oversize: `The file is ${OVER_LIMIT_TEXT}.`,
   notUtf8:
     'The file is not UTF-8 text. If an editor saved the report as UTF-16 or ANSI, save it again as UTF-8.',
   notJson: 'The file is not JSON, or it is damaged or cut short. Choose a report that was shared as JSON.',
@@ -31,7 +33,7 @@ export const REFUSAL_CAUSES = {
 };
 
 export function describeOversize(sizeBytes: number): string {
-  return `The file is ${formatBytes(sizeBytes)}, over the ${MAX_REPORT_BYTES / 1e6} MB limit.`;
+  return `The file is ${formatBytes(sizeBytes)}, ${OVER_LIMIT_TEXT}.`;
 }
 
 export function describeNewerVersion(version: number): string {

@@ -121,10 +121,9 @@ describe('a refusal', () => {
   });
 
   test('for size also applies when the provider reports none', async () => {
-    const content = await readReportFile({
-      sizeBytes: null,
-      readBytes: async () => new Uint8Array(12_000_000),
-    });
-    expect(content).toEqual({ isValid: false, cause: 'The file is 12.0 MB, over the 10 MB limit.' });
+    const readBytes = jest.fn(async (maxByteCount) => new Uint8Array(maxByteCount));
+    const content = await readReportFile({ sizeBytes: null, readBytes });
+    expect(content).toEqual({ isValid: false, cause: 'The file is over the 10 MB limit.' });
+    expect(readBytes).toHaveBeenCalledWith(10_000_001);
   });
 });

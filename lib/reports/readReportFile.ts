@@ -44,8 +44,13 @@ export type ReportFileContent =
 /** Its message is the cause that the user reads. */
 class RefusalError extends Error {}
 
-function checkSize(sizeBytes: number) {
-  if (sizeBytes > MAX_REPORT_BYTES) throw new RefusalError(describeOversize(sizeBytes));
+async function readWithinLimit(file: PickedFile): Promise<Uint8Array> {
+  if (file.sizeBytes !== null && file.sizeBytes > MAX_REPORT_BYTES) {
+    throw new RefusalError(describeOversize(file.sizeBytes));
+  }
+  const bytes = await file.readBytes(MAX_REPORT_BYTES + 1);
+  if (bytes.length > MAX_REPORT_BYTES) throw new RefusalError(REFUSAL_CAUSES.oversize);
+  return bytes;
 }
 
 function decodeText(bytes: Uint8Array): string {
@@ -86,8 +91,9 @@ function extractRuns(json: unknown): ReportFileContent {
   // One run at a time, so that the first fault ends the work.
   for (const [index, value] of parseFields(envelopeSchema, json, []).runs.entries()) {
     const run = parseFields(importedRunSchema, value, ['runs', index]);
+    run.imported = true;
     if (run.status === 'running') unfinishedCount += 1;
-    else if (!runsById.has(run.id)) runsById.set(run.id, { ...run, imported: true });
+    else if (!runsById.has(run.id)) runsById.set(run.id, run);
   }
   return { isValid: true, runs: [...runsById.values()], unfinishedCount };
 }
@@ -95,10 +101,7 @@ function extractRuns(json: unknown): ReportFileContent {
 /** Validates the whole file. Rejects only if `file.readBytes` does. */
 export async function readReportFile(file: PickedFile): Promise<ReportFileContent> {
   try {
-    checkSize(file.sizeBytes ?? 0);
-    const bytes = await file.readBytes();
-    checkSize(bytes.length);
-    const json = parseJson(decodeText(bytes));
+    const json = parseJson(decodeText(await readWithinLimit(file)));
     checkVersion(json);
     return extractRuns(json);
   } catch (error) {

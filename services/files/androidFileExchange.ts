@@ -1,11 +1,21 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileExchange } from './fileExchange';
 
 const A4_SIZE_PT = { width: 595, height: 842 };
+
+/** Throws for a provider that streams through a pipe, because a file handle must seek. */
+function readLeadingBytes(file: File, maxByteCount: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return handle.readBytes(maxByteCount);
+  } finally {
+    handle.close();
+  }
+}
 
 export function createAndroidFileExchange(): FileExchange {
   const outputDirectory = new Directory(Paths.cache, 'shared');
@@ -38,7 +48,16 @@ export function createAndroidFileExchange(): FileExchange {
       const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
       const asset = assets?.[0];
       if (!asset) return null;
-      return { sizeBytes: asset.size ?? null, readBytes: async () => new File(asset.uri).bytes() };
+      // Some providers report 0 for a size that they do not know.
+      const sizeBytes = asset.size || null;
+      return {
+        sizeBytes,
+        async readBytes(maxByteCount) {
+          const file = new File(asset.uri);
+          // `bytes` is asynchronous and reads pipes too, but has no upper bound.
+          return sizeBytes === null ? readLeadingBytes(file, maxByteCount) : file.bytes();
+        },
+      };
     },
 
     async deleteCachedFiles() {

@@ -12,7 +12,7 @@ export interface PdfSource {
   html: string;
 }
 
-/** The share methods resolve alike when the user shares and when the user cancels. */
+/** The share methods resolve both when the user shares and when the user cancels. */
 export interface FileExchange {
   /** Writes `file` to the cache and opens the share sheet. */
   shareTextFile(file: TextFile): Promise<void>;
