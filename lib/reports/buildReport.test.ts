@@ -1,5 +1,7 @@
 import { createPickedFile } from '@/dev/fakes/fileExchange';
 import { MAX_CURVE_POINTS } from '@/lib/benchmark/run';
+import { listFindings } from '@/lib/health/finding';
+import { checkStressTest } from '@/lib/health/runRules';
 import { createReport } from '@/test/createReport';
 import { createRun } from '@/test/createRun';
 import versionOneReport from '@/test/fixtures/report-version-1.json';
@@ -32,6 +34,18 @@ test('runs, tests and findings of sections that are off are left out', () => {
 
 test('a finding of a section that is on is included', () => {
   expect(createReport({ sections: ['tests'], findings }).findings).toMatchObject([{ id: 'test-vibration' }]);
+});
+
+test.each([
+  [['benchmarks', 'battery', 'temperatures'], 1],
+  [['benchmarks', 'temperatures'], 0],
+  [['benchmarks', 'battery'], 0],
+] as const)('with %j on, the temperature of a heat stop is in %i findings', (sections, expectedCount) => {
+  const run = createRun({ kind: 'stress', status: 'failed', reason: { code: 'batteryHot', tempC: 51 } });
+  const heatFindings = listFindings([checkStressTest(run, 'C')]);
+  expect(createReport({ sections: [...sections], findings: heatFindings }).findings).toHaveLength(
+    expectedCount,
+  );
 });
 
 test('a running run is left out', () => {

@@ -7,7 +7,7 @@ import type { Snapshot } from '@/lib/system/snapshot';
 
 import { REPORT_VERSION } from './fileFormat';
 import { DEFAULT_TITLE, type Report, type ReportDraft, reportSchema } from './report';
-import { normalizeSections, SNAPSHOT_KEY_OWNERS } from './sections';
+import { normalizeSections, type ReportSection, SNAPSHOT_KEY_OWNERS } from './sections';
 
 export interface ReportSources extends Omit<ReportDraft, 'runIds'> {
   id: string;
@@ -15,6 +15,11 @@ export interface ReportSources extends Omit<ReportDraft, 'runIds'> {
   runs: readonly BenchmarkRun[];
   tests: readonly DeviceTestResult[];
   findings: readonly Finding[];
+}
+
+/** The finding of a stress test that stopped for heat quotes the battery's or a sensor's temperature. */
+function getRevealedSections({ id, severity, section }: Finding): ReportSection[] {
+  return id === 'stress-test' && severity === 'critical' ? [section, 'battery', 'temperatures'] : [section];
 }
 
 /** Keeps only the data of `sections`. Throws rather than return a report that could not be opened again. */
@@ -40,7 +45,9 @@ export function buildReport({
     sections: normalizeSections(sections),
     deviceLabel: getDeviceLabel(snapshot.system),
     snapshot: { takenAt: snapshot.takenAt, ...Object.fromEntries(snapshotEntries) },
-    findings: findings.filter((finding) => sections.includes(finding.section)),
+    findings: findings.filter((finding) =>
+      getRevealedSections(finding).every((section) => sections.includes(section)),
+    ),
     runs: sections.includes('benchmarks') ? runs.filter((run) => run.status !== 'running') : [],
     tests: sections.includes('tests') ? tests : [],
   });
