@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { benchmarkRunSchema } from '@/lib/benchmark/run';
 import { testResultSchema } from '@/lib/hardwareTests/testResult';
 import { findingSchema } from '@/lib/health/finding';
+import { EMPTY_SECTIONS, SECTION_NAMES } from '@/lib/system/emptySections';
 import { snapshotSchema } from '@/lib/system/snapshot';
 
 import { REPORT_VERSION } from './fileFormat';
@@ -22,7 +23,7 @@ export const reportDraftSchema = z.object({
   runIds: z.array(z.string()).max(MAX_REPORT_RUNS, `Choose ${MAX_REPORT_RUNS} runs or fewer`),
 });
 
-/** A report as this app writes and stores it. Saved reports are parsed with it, so a new field needs a default. */
+/** A report as this app writes and stores it. Saved reports are parsed with it: see docs/report-format.md before changing it. */
 export const reportSchema = z.object({
   version: z.literal(REPORT_VERSION),
   id: z.guid(),
@@ -49,4 +50,16 @@ export interface SavedReport {
 
 export function serializeReport(report: Report): string {
   return `${JSON.stringify(report, null, 2)}\n`;
+}
+
+/** A snapshot field that was added after `json` was saved is read as unavailable. */
+export function parseSavedReport(json: string): Report {
+  const stored: { snapshot: Record<string, object | undefined> } = JSON.parse(json);
+  for (const key of SECTION_NAMES) {
+    const emptySection = EMPTY_SECTIONS[key];
+    if (emptySection instanceof Object && stored.snapshot[key]) {
+      stored.snapshot[key] = { ...emptySection, ...stored.snapshot[key] };
+    }
+  }
+  return reportSchema.parse(stored);
 }

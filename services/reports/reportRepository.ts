@@ -1,6 +1,6 @@
 import {
+  parseSavedReport,
   type Report,
-  reportSchema,
   type ReportSummary,
   type SavedReport,
   serializeReport,
@@ -38,7 +38,7 @@ export function createReportRepository(database: Database): ReportRepository {
 
     async getSavedReport(id) {
       const [row] = await database.queryRows<{ json: string }>('SELECT json FROM reports WHERE id = ?', [id]);
-      return row ? { report: reportSchema.parse(JSON.parse(row.json)), json: row.json } : null;
+      return row ? { report: parseSavedReport(row.json), json: row.json } : null;
     },
 
     async deleteReport(id) {
