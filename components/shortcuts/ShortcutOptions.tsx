@@ -34,7 +34,7 @@ export function ShortcutOptions({ entry, availability, onClose }: ShortcutOption
 
   function openEditor() {
     onClose();
-    router.push({ pathname: '/shortcuts/[id]', params: { id } });
+    router.navigate({ pathname: '/shortcuts/[id]', params: { id } });
   }
 
   if (isConfirmingDelete)

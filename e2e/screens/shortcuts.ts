@@ -33,6 +33,21 @@ export const SCREEN_STATES: ScreenState[] = [
     prepare: (page) => openOptions(page, 'Warehouse scanner'),
   },
   {
+    name: 'shortcuts-delete',
+    path: '/shortcuts',
+    scenario: 'populated',
+    async prepare(page) {
+      await openOptions(page, 'Warehouse scanner');
+      await pressButton(page, /Delete$/);
+    },
+  },
+  {
+    name: 'shortcuts-only-hidden',
+    path: '/shortcuts',
+    scenario: 'populated',
+    prepare: (page) => searchShortcuts(page, 'printing'),
+  },
+  {
     name: 'shortcuts-developer-options-off',
     path: '/shortcuts',
     scenario: 'developer-options-off',
@@ -64,6 +79,12 @@ export const SCREEN_STATES: ScreenState[] = [
     name: 'shortcut-app-picker',
     path: '/shortcuts/demo-shortcut-helpdesk',
     scenario: 'populated',
+    prepare: (page) => pressButton(page, 'Choose an app'),
+  },
+  {
+    name: 'shortcut-app-picker-unavailable',
+    path: '/shortcuts/demo-shortcut-helpdesk',
+    scenario: 'populated,intent-query-error',
     prepare: (page) => pressButton(page, 'Choose an app'),
   },
 ];

@@ -14,6 +14,8 @@ it.each([
   ['accents in the query', 'Meteo', 'MÉTÉO'],
   ['stroked letters', 'Łódź', 'lodz'],
   ['the Turkish dotted capital I', 'İnternet', 'internet'],
+  ['the Greek final sigma', 'Σύστημα', 'ΣΥΣ'],
+  ['the German sharp s', 'Größe', 'GROSSE'],
   ['hyphens', 'Wi-Fi', 'wifi'],
   ['the form of an apostrophe', 'Android’s menu', "android's"],
   ['word order', 'Battery usage', 'usage battery'],

@@ -1,20 +1,20 @@
-// These letters have no canonical decomposition, so NFD leaves their stroke in place.
-const BASE_LETTERS: Record<string, string> = { đ: 'd', ı: 'i', ł: 'l', ø: 'o' };
+// NFD leaves these letters unchanged. `toLowerCase` gives ς for a Σ that ends a partly typed word.
+const BASE_LETTERS: Record<string, string> = { đ: 'd', ı: 'i', ł: 'l', ø: 'o', ß: 'ss', ς: 'σ' };
 
 /** Removes case, accents, hyphens and apostrophes, so that "wifi" matches "Wi-Fi". */
-function normaliseText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’-]/g, '')
-    .replace(/[đıłø]/g, (letter) => BASE_LETTERS[letter] ?? letter);
+    .replace(/[đıłøßς]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
-/** Normalises `items` once. The returned function keeps, in order, those that contain every word of `query`. */
+/** Normalizes `items` once. The returned function keeps, in order, those that contain every word of `query`. */
 export function createSearch<Item>(items: readonly Item[], getSearchText: (item: Item) => string) {
-  const indexedItems = items.map((item) => ({ item, text: normaliseText(getSearchText(item)) }));
+  const indexedItems = items.map((item) => ({ item, text: normalizeText(getSearchText(item)) }));
   return function searchItems(query: string): Item[] {
-    const words = normaliseText(query).split(/\s+/);
+    const words = normalizeText(query).split(/\s+/);
     return indexedItems
       .filter(({ text }) => words.every((word) => text.includes(word)))
       .map(({ item }) => item);

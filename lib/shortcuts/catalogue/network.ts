@@ -111,7 +111,7 @@ export const NETWORK_SHORTCUTS = [
   {
     id: 'aeroplane-mode',
     title: 'Aeroplane mode',
-    description: 'Flight mode: radios off',
+    description: 'Airplane or flight mode',
     icon: 'airplane',
     intents: [{ action: 'android.settings.AIRPLANE_MODE_SETTINGS' }],
   },
