@@ -1,13 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-
+import { pressButton } from './pressButton';
 import { advanceTime } from './renderApp';
 
 const SNAPSHOT_DURATION_MS = 2500;
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(50);
-}
 
 export async function generateReport() {
   await pressButton('Generate');

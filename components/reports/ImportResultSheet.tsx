@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { Banner, Button, Sheet } from '@/components/ui';
 import type { StatusTone } from '@/constants/design';
-import { RUN_KINDS } from '@/lib/benchmark/run';
+import { type BenchmarkRun, RUN_KINDS } from '@/lib/benchmark/run';
 import type { ImportedRuns, ImportResult } from '@/lib/reports/importReport';
 import { describeImportResult } from '@/lib/reports/importText';
 
@@ -13,8 +13,10 @@ interface ImportResultSheetProps {
   onClose: () => void;
 }
 
-function findComparableKind({ runs }: ImportedRuns) {
-  return RUN_KINDS.find((kind) => runs.some((run) => run.kind === kind && run.status === 'completed'));
+/** The file's first completed run, preferring kinds in the order of `RUN_KINDS`. */
+function findComparableRun({ runs }: ImportedRuns) {
+  const completedRuns = runs.filter((run) => run.status === 'completed');
+  return RUN_KINDS.flatMap((kind) => completedRuns.filter((run) => run.kind === kind))[0];
 }
 
 function getTone(result: ImportResult): StatusTone {
@@ -23,17 +25,20 @@ function getTone(result: ImportResult): StatusTone {
 }
 
 export function ImportResultSheet({ result, canOfferCompare, onRetry, onClose }: ImportResultSheetProps) {
-  const kind = canOfferCompare && result.status === 'imported' ? findComparableKind(result) : undefined;
+  const comparableRun =
+    canOfferCompare && result.status === 'imported' ? findComparableRun(result) : undefined;
 
-  function openCompare() {
+  function openCompare({ kind, id }: BenchmarkRun) {
     onClose();
-    router.navigate(`/benchmark/compare?kind=${kind}`);
+    router.navigate(`/benchmark/compare?kind=${kind}&runId=${id}`);
   }
 
   return (
     <Sheet isOpen title="Import report" onClose={onClose}>
       <Banner tone={getTone(result)} {...describeImportResult(result)} />
-      {kind && <Button label="Compare" icon="chart-bar" onPress={openCompare} />}
+      {comparableRun && (
+        <Button label="Compare" icon="chart-bar" onPress={() => openCompare(comparableRun)} />
+      )}
       {result.status === 'imported' ? (
         <Button label="Done" variant="secondary" onPress={onClose} />
       ) : (

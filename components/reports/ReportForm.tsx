@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type FieldErrors, useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { Banner, Button, Columns, ConfirmDialog, Page, TextField } from '@/components/ui';
+import { Banner, Button, Columns, ConfirmDialog, Page, TextField, useIsWideLayout } from '@/components/ui';
 import { useGenerateReport } from '@/hooks/reports/useGenerateReport';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
@@ -17,7 +17,7 @@ import {
 } from '@/lib/reports/report';
 import type { ReportSection } from '@/lib/reports/sections';
 
-import { RunChoices } from './RunChoices';
+import { RunChoices, RunChoicesOff } from './RunChoices';
 import { SectionToggles } from './SectionToggles';
 
 export const BUILDER_TITLE = 'New report';
@@ -29,7 +29,7 @@ interface ReportFormProps {
   preselectedRuns: RunSummary[];
 }
 
-/** For the footer. A text field shows its own error, but may be out of view when Generate is pressed. */
+/** For the footer. A text field shows its own error, but can be scrolled out of view while it has focus. */
 function getValidationMessage(errors: FieldErrors<ReportDraft>, hasSubmitted: boolean): string | undefined {
   if (hasSubmitted && errors.title) return 'The title is too long';
   if (hasSubmitted && errors.note) return 'The note is too long';
@@ -47,12 +47,13 @@ export function ReportForm({ initialSections, preselectedRuns }: ReportFormProps
       runIds: preselectedRuns.map(({ id }) => id),
     },
   });
-  const title = useController({ control, name: 'title' }).field;
-  const note = useController({ control, name: 'note' }).field;
+  const { ref: titleRef, ...title } = useController({ control, name: 'title' }).field;
+  const { ref: noteRef, ...note } = useController({ control, name: 'note' }).field;
   const sections = useController({ control, name: 'sections' }).field;
   const runIds = useController({ control, name: 'runIds' }).field;
   const { errors, submitCount } = formState;
   const leaveGuard = useLeaveGuard(`${title.value}${note.value}`.trim() !== '');
+  const isWideLayout = useIsWideLayout();
   const generation = useGenerateReport();
 
   function openReport(id: string) {
@@ -60,23 +61,26 @@ export function ReportForm({ initialSections, preselectedRuns }: ReportFormProps
     router.replace(`/reports/${id}`);
   }
 
-  const [handleGenerate, isGenerating] = useSingleFlight(() => {
+  async function generateReport(draft: ReportDraft) {
     Keyboard.dismiss();
     // This `onSuccess` is not called once the user has left. A failure is shown from `generation.isError`.
-    return handleSubmit((draft) =>
-      generation.mutateAsync(draft, { onSuccess: openReport }).catch(() => undefined),
-    )();
-  });
+    await generation.mutateAsync(draft, { onSuccess: openReport }).catch(() => undefined);
+  }
 
-  const problem = getValidationMessage(errors, submitCount > 0) ?? (generation.isError && SAVE_FAILURE);
+  const [handleGenerate] = useSingleFlight(() => handleSubmit(generateReport)());
+  // False during validation: Android cannot focus an invalid field while it is read-only.
+  const isGenerating = generation.isPending;
+
+  const footerError = getValidationMessage(errors, submitCount > 0) ?? (generation.isError && SAVE_FAILURE);
 
   return (
     <Page
       isPushed
+      isNarrow={!isWideLayout}
       title={BUILDER_TITLE}
       footer={
         <>
-          {problem ? <Banner tone="danger" message={problem} /> : null}
+          {footerError ? <Banner tone="danger" message={footerError} /> : null}
           <Button
             label={isGenerating ? 'Taking readings…' : 'Generate'}
             accessibilityLabel="Generate"
@@ -89,6 +93,7 @@ export function ReportForm({ initialSections, preselectedRuns }: ReportFormProps
       <Columns>
         <>
           <TextField
+            ref={titleRef}
             label="Title"
             placeholder={DEFAULT_TITLE}
             characterLimit={MAX_TITLE_LENGTH}
@@ -98,6 +103,7 @@ export function ReportForm({ initialSections, preselectedRuns }: ReportFormProps
             onChangeText={title.onChange}
           />
           <TextField
+            ref={noteRef}
             label="Note"
             placeholder="What is wrong, and when does it happen?"
             multiline
@@ -109,12 +115,11 @@ export function ReportForm({ initialSections, preselectedRuns }: ReportFormProps
           />
           <SectionToggles sections={sections.value} onChange={sections.onChange} />
         </>
-        {/* The fragment keeps the column, so that the wide layout does not shift when Benchmarks is turned off. */}
-        <>
-          {sections.value.includes('benchmarks') && (
-            <RunChoices preselectedRuns={preselectedRuns} runIds={runIds.value} onChange={runIds.onChange} />
-          )}
-        </>
+        {sections.value.includes('benchmarks') ? (
+          <RunChoices preselectedRuns={preselectedRuns} runIds={runIds.value} onChange={runIds.onChange} />
+        ) : (
+          <RunChoicesOff />
+        )}
       </Columns>
       <ConfirmDialog
         isOpen={leaveGuard.isAsking}

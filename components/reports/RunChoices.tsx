@@ -72,3 +72,19 @@ export function RunChoices({ preselectedRuns, runIds, onChange }: RunChoicesProp
     </Section>
   );
 }
+
+/** Shown instead of `RunChoices` while the Benchmarks section is off. */
+export function RunChoicesOff() {
+  return (
+    <Section title="Benchmark runs">
+      <RowGroup>
+        <ListRow
+          isDimmed
+          icon="speedometer"
+          title="Not included"
+          subtitle="Turn on Benchmarks to choose runs."
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -5,8 +5,9 @@ import type { ReportSources } from '@/lib/reports/buildReport';
 import { createReport } from '@/test/createReport';
 import { createRun } from '@/test/createRun';
 import versionOneReport from '@/test/fixtures/report-version-1.json';
+import { pressButton } from '@/test/pressButton';
 import { advanceTime, renderApp } from '@/test/renderApp';
-import { generateReport, pressButton, shareReport } from '@/test/reportActions';
+import { generateReport, shareReport } from '@/test/reportActions';
 
 /** Both presses arrive before the next render. */
 async function doublePressButton(name: string | RegExp) {
@@ -69,6 +70,11 @@ describe('the builder', () => {
       .getAllByRole('switch', { checked: true })
       .map(({ props }) => props.accessibilityLabel);
     expect(labels).toEqual(['System', 'Tests']);
+  });
+
+  test('says how to include runs while Benchmarks is off', async () => {
+    await openBuilder('?sections=system');
+    expect(screen.getByText('Turn on Benchmarks to choose runs.')).toBeOnTheScreen();
   });
 
   test('refuses a title of 81 characters', async () => {
@@ -216,6 +222,21 @@ describe('Import', () => {
     await pressButton('Import report');
     expect(screen.getByText('Not a valid report')).toBeOnTheScreen();
     expect(screen.getByText(/newer format \(version 2\)/)).toBeOnTheScreen();
+  });
+
+  test('charts the imported run although five other devices have newer ones', async () => {
+    const newerRuns = ['A', 'B', 'C', 'D', 'E'].map((deviceLabel) =>
+      createRun({ deviceLabel, imported: true }),
+    );
+    const { platform } = await renderApp({
+      initialUrl: '/reports',
+      prepare: ({ services }) => services.runs.insertImportedRuns(newerRuns),
+    });
+    platform.files.filesToPick.push(createPickedFile(JSON.stringify(versionOneReport)));
+    await pressButton('Import report');
+    await pressButton('Compare');
+    await advanceTime(50);
+    expect(screen.getByRole('img', { name: /^Acme Fixture One, Imported, 11,240/ })).toBeOnTheScreen();
   });
 
   test('shows nothing when the picker is cancelled', async () => {

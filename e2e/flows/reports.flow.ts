@@ -56,6 +56,12 @@ defineFlow('markup in a title stays text in the printed page', { path: '/reports
   assert.equal(await printedPage.locator('[src], [href], script').count(), 0);
 });
 
+defineFlow('Generate focuses a note that is too long', { path: '/reports/new' }, async (page) => {
+  await page.getByLabel('Note').fill('a'.repeat(1001));
+  await page.getByRole('button', { name: 'Generate' }).click();
+  await page.getByLabel('Note').and(page.locator(':focus')).waitFor();
+});
+
 defineFlow('a report survives a restart until it is deleted', { path: '/reports' }, async (page) => {
   await page.getByRole('button', { name: 'Create a report' }).click();
   await page.getByLabel('Title').fill('Ticket 12');

@@ -6,6 +6,7 @@ import { createSampleReportId } from '@/dev/seeds/reports';
 import { generateReport, importFile } from '@/e2e/support/reportActions';
 import type { ScreenState } from '@/e2e/support/screenState';
 
+const FIXTURE_PATH = 'test/fixtures/report-version-1.json';
 const LIST = { path: '/reports' };
 const BUILDER = { path: '/reports/new', scenario: 'populated' };
 const VIEWER = { path: `/reports/${createSampleReportId(0)}`, scenario: 'populated' };
@@ -26,8 +27,18 @@ export const SCREEN_STATES: ScreenState[] = [
     name: 'reports-imported',
     ...LIST,
     async prepare(page) {
-      await importFile(page, readFileSync('test/fixtures/report-version-1.json'));
+      await importFile(page, readFileSync(FIXTURE_PATH));
       await page.getByRole('button', { name: 'Compare' }).waitFor();
+    },
+  },
+  {
+    name: 'reports-imported-again',
+    ...LIST,
+    async prepare(page) {
+      await importFile(page, readFileSync(FIXTURE_PATH));
+      await page.getByRole('button', { name: 'Done' }).click();
+      await importFile(page, readFileSync(FIXTURE_PATH));
+      await page.getByText('No runs added').waitFor();
     },
   },
   {
@@ -58,7 +69,6 @@ export const SCREEN_STATES: ScreenState[] = [
   },
   {
     name: 'report-builder-discard',
-    ...BUILDER,
     ...LIST,
     async prepare(page) {
       await page.getByRole('button', { name: 'Create a report' }).click();
@@ -66,11 +76,22 @@ export const SCREEN_STATES: ScreenState[] = [
       await page.getByRole('button', { name: 'Back' }).click();
     },
   },
+  { name: 'report-builder-unavailable', ...BUILDER, scenario: 'database-error' },
   { name: 'report-viewer', ...VIEWER },
+  { name: 'report-viewer-unavailable', ...VIEWER, scenario: 'database-error' },
   { name: 'report-viewer-benchmarks', ...VIEWER, prepare: scrollToHeading('Benchmarks') },
   { name: 'report-viewer-stress', ...VIEWER, prepare: scrollToHeading('Stress Test') },
   { name: 'report-viewer-findings', ...BUILDER, scenario: 'findings', prepare: generateReport },
   { name: 'report-share', ...VIEWER, prepare: (page) => page.getByRole('button', { name: 'Share' }).click() },
+  {
+    name: 'report-share-error',
+    ...VIEWER,
+    scenario: 'populated,share-error',
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Share' }).click();
+      await page.getByRole('button', { name: /JSON/ }).click();
+    },
+  },
   {
     name: 'report-delete',
     ...VIEWER,

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import { RUN_KINDS, type RunSummary } from '@/lib/benchmark/run';
 
-/** This phone's latest run of each kind; the run with `requestedRunId` takes the place of its kind's. */
+/** This phone's latest run of each kind; the run with `requestedRunId` replaces the one of its kind. */
 export function usePreselectedRuns(requestedRunId: string | undefined) {
   const { runs } = useServices();
   return useQuery({

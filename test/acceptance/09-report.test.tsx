@@ -1,8 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createRun } from '@/test/createRun';
+import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
-import { generateReport, pressButton, shareReport } from '@/test/reportActions';
+import { generateReport, shareReport } from '@/test/reportActions';
 
 const CPU_RUN = createRun({ score: 9412 });
 const STORAGE_RUN = createRun({ kind: 'storage' });

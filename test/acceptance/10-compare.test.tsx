@@ -3,8 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { createPickedFile } from '@/dev/fakes/fileExchange';
 import { createRun } from '@/test/createRun';
 import versionOneReport from '@/test/fixtures/report-version-1.json';
+import { pressButton } from '@/test/pressButton';
 import { advanceTime, renderApp } from '@/test/renderApp';
-import { pressButton } from '@/test/reportActions';
 
 async function importOtherDevice(initialUrl: string) {
   const { platform } = await renderApp({

@@ -56,7 +56,7 @@ function renderCard({
     </div>
     ${caption && html`<small>${caption}</small>`}
     ${headline && html`<div class="figure">${headline.value} <small>${headline.label}</small></div>`}
-    ${paragraphs.map((paragraph) => html`<p class="text" dir="auto">${paragraph}</p>`)} ${bars.map(renderBar)}
+    ${paragraphs.map((paragraph) => html`<p class="text">${paragraph}</p>`)} ${bars.map(renderBar)}
     <div class="curves">${curves.map(renderCurve)}</div>
     <div class="fields">
       ${fields.map((field) => html`<div class="field row">${renderLabelAndValue(field)}</div>`)}
@@ -104,7 +104,7 @@ export function renderHtml({
         </div>
         <h1 dir="auto">${title}</h1>
         <div class="device muted">${deviceLabel}</div>
-        ${note && html`<p class="note text" dir="auto">${note}</p>`}
+        ${note && html`<p class="note text">${note}</p>`}
         <div class="highlights">${highlights.map(renderHighlight)}</div>
         ${sections.map(renderSection)}
       </body>

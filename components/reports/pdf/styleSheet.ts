@@ -15,7 +15,7 @@ small, .muted { color: ${colors.muted}; }
 small { font-size: 9.5px; font-weight: 400; }
 .row { display: flex; justify-content: space-between; align-items: baseline; }
 .row > * { min-width: 0; }
-.text { white-space: pre-wrap; }
+.text { white-space: pre-wrap; unicode-bidi: plaintext; }
 
 .masthead { align-items: center; padding-bottom: 10px; border-bottom: 2px solid ${tones.accent}; }
 .brand { display: flex; align-items: center; font-size: 14px; font-weight: 700; }
@@ -44,6 +44,7 @@ h3 { font-size: 12px; }
 .value { margin-left: 12px; font-weight: 700; text-align: right; }
 .value.muted { font-weight: 400; }
 .bar { margin: 6px 0 8px; break-inside: avoid; }
+.bar .value { flex: none; }
 .track, .track div { height: 7px; border-radius: 4px; }
 .track { margin-top: 2px; background: ${colors.inset}; }
 .track div { background: ${tones.accent}; }

@@ -9,7 +9,12 @@ import { getStorageGroups } from '@/lib/details/storage';
 import { getSystemGroups } from '@/lib/details/system';
 import { getTemperatureGroups } from '@/lib/details/temperatures';
 import { formatDateTime } from '@/lib/format/dateTime';
-import { type DeviceTestResult, RESULT_LABELS, TEST_TITLES } from '@/lib/hardwareTests/testResult';
+import {
+  type DeviceTestResult,
+  RESULT_LABELS,
+  RESULT_TONES,
+  TEST_TITLES,
+} from '@/lib/hardwareTests/testResult';
 import { type Finding, SEVERITY_LABELS } from '@/lib/health/finding';
 import type { Report } from '@/lib/reports/report';
 import { type ReportSection, SECTION_TITLES } from '@/lib/reports/sections';
@@ -20,7 +25,6 @@ import { getBenchmarkCards } from './benchmarkCards';
 import { getHighlights } from './highlights';
 import type { DocumentCard, DocumentSection, ReportDocument } from './model';
 
-const RESULT_TONES = { pass: 'success', fail: 'danger', skipped: 'neutral' } as const;
 const SEVERITY_TONES = { critical: 'danger', warning: 'warning' } as const;
 
 function getFindingCard({ title, severity, evidence, advice }: Finding): DocumentCard {
