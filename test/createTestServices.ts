@@ -8,16 +8,8 @@ import type { SqlDriver } from '@/services/database/sqlDriver';
 import type { KeyValueStore } from '@/services/platform/platform';
 
 import { createFakeAppLifecycle } from './fakeAppLifecycle';
+import { createMemoryStore } from './memoryStore';
 import { createSqlJsDriver } from './sqlJsDriver';
-
-function createMemoryStore(): KeyValueStore {
-  const entries = new Map<string, string>();
-  return {
-    getItem: async (key) => entries.get(key) ?? null,
-    setItem: async (key, value) => void entries.set(key, value),
-    clear: async () => entries.clear(),
-  };
-}
 
 export interface TestServicesOptions {
   scenarios?: string[];
