@@ -22,7 +22,7 @@ export function EditShortcutScreen() {
           message="It may have been deleted. Built-in shortcuts can’t be edited."
         >
           <Button
-            label="Go to shortcuts"
+            label="Go to Shortcuts"
             variant="secondary"
             onPress={() => router.dismissTo('/shortcuts')}
           />

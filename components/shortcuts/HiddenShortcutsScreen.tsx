@@ -32,7 +32,7 @@ export function HiddenShortcutsScreen() {
           title="Nothing is hidden"
           message="Built-in shortcuts that you hide are kept here."
         >
-          <Button label="Back to shortcuts" variant="secondary" onPress={navigateBack} />
+          <Button label="Back to Shortcuts" variant="secondary" onPress={navigateBack} />
         </EmptyState>
       );
     return (

@@ -53,6 +53,7 @@ export function ShortcutList({ ref, entries, renderEntry, header, emptyState }: 
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -63,6 +64,7 @@ export function ShortcutList({ ref, entries, renderEntry, header, emptyState }: 
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.md },
   lastRow: { paddingBottom: SPACING.md },
   columns: { flexDirection: 'row' },
   cell: { flex: 1, justifyContent: 'center' },

@@ -129,3 +129,13 @@ describe('when the database cannot be opened', () => {
     expect(platform.intents.startedTargets).toEqual(['android.settings.SETTINGS']);
   });
 });
+
+it('lists a shortcut that was added during a search for something else', async () => {
+  await renderShortcuts();
+  await searchShortcuts('teleport');
+  await pressButton('Add shortcut');
+  await fillField('Title', 'My alarms');
+  await fillField('Intent action', 'android.intent.action.SHOW_ALARMS');
+  await pressButton('Save');
+  expect(screen.getByRole('button', { name: /^My alarms/ })).toBeOnTheScreen();
+});

@@ -23,7 +23,6 @@ import { ShortcutOptions } from './ShortcutOptions';
 import { ShortcutRow } from './ShortcutRow';
 import { useLaunchShortcut } from './useLaunchShortcut';
 
-const openNewShortcut = () => router.navigate('/shortcuts/new');
 const openHiddenShortcuts = () => router.navigate('/shortcuts/hidden');
 
 function NoMatches({
@@ -86,6 +85,12 @@ export function ShortcutsScreen() {
   function changeSearchText(text: string) {
     setSearchText(text);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function openNewShortcut() {
+    // The search would filter the saved shortcut out of the list.
+    changeSearchText('');
+    router.navigate('/shortcuts/new');
   }
 
   function openEntry(entry: ShortcutEntry) {

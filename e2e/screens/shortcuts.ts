@@ -4,7 +4,11 @@ import type { ScreenState } from '@/e2e/support/screenState';
 
 const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
 const waitForList = (page: Page) => page.getByText('All settings').waitFor();
-const searchShortcuts = (page: Page, text: string) => page.getByRole('searchbox').fill(text);
+
+async function searchShortcuts(page: Page, text: string) {
+  await waitForList(page);
+  await page.getByRole('searchbox').fill(text);
+}
 
 async function openOptions(page: Page, title: string) {
   await searchShortcuts(page, title);
