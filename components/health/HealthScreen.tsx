@@ -18,11 +18,11 @@ export function HealthScreen() {
       case 'shortcut':
         return launchBuiltInShortcut(action.shortcutId);
       case 'test':
-        return router.push(`/tests/run/${action.test}`);
+        return router.navigate(`/tests/run/${action.test}`);
       case 'benchmark':
-        return router.push(`/benchmark/run/${action.kind}`);
+        return router.navigate(`/benchmark/run/${action.kind}`);
       case 'run':
-        return router.push(`/benchmark/result/${action.runId}`);
+        return router.navigate(`/benchmark/result/${action.runId}`);
     }
   }
 

@@ -15,7 +15,7 @@ export function HealthSummaryCard() {
         title={summary.title}
         subtitle={summary.message}
         trailing={<Icon name="chevron-right" />}
-        onPress={() => router.push('/health')}
+        onPress={() => router.navigate('/health')}
       />
     </RowGroup>
   );

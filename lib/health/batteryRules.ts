@@ -71,6 +71,8 @@ export function isDrainingWhilePluggedIn(
   wasDraining: boolean,
 ): boolean {
   if (powerSource === null || powerSource === 'battery') return false;
+  // A charger can pause at a full battery, which then supplies the phone.
+  if (status === 'full') return false;
   if (currentMA === null) return status === 'discharging';
   return wasDraining ? currentMA < 0 : currentMA <= DRAIN_CURRENT_MA;
 }

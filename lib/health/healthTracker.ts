@@ -15,7 +15,7 @@ import { checkMemory, checkStorageSpace, checkThrottling } from './systemRules';
 /** `isEssential`: the summary says "All looks good" only if this check had its data. */
 const LIVE_CHECKS = [
   { label: 'Battery temperature', rule: checkBatteryTemperature, isEssential: true },
-  { label: 'Throttling', rule: checkThrottling, isEssential: false },
+  { label: 'Slowdown from heat', rule: checkThrottling, isEssential: false },
   { label: 'Battery health', rule: checkBatteryHealth, isEssential: true },
   { label: 'Charging', rule: checkCharging, isEssential: false },
   { label: 'Free storage', rule: checkStorageSpace, isEssential: true },

@@ -74,6 +74,11 @@ it.each([
   expect(getGrade(checkCharging, { battery }, { drainDurationMs })).toBe(expected);
 });
 
+it('does not count the discharge of a full battery on its charger as a drain', () => {
+  const battery = { powerSource: 'ac', status: 'full', currentMA: -250 } as const;
+  expect(getGrade(checkCharging, { battery }, { drainDurationMs: 60_000 })).toBe('good');
+});
+
 it('does not check charging on battery power', () => {
   expect(getGrade(checkCharging, { battery: { powerSource: 'battery', currentMA: -900 } })).toBe(
     'notChecked',

@@ -82,15 +82,19 @@ export function checkStressTest(run: RunSummary | null, tempUnit: TempUnit): Che
   } as const;
   const startedAt = formatDateTime(run.startedAt);
   if (run.reason && isHeatReason(run.reason)) {
+    // Many healthy processors reach the sensor limit under full load; a healthy battery stays far under its own.
+    const isSensorLimit = run.reason.code === 'sensorHot';
     return createProblem({
       ...finding,
-      severity: 'critical',
+      severity: isSensorLimit ? 'warning' : 'critical',
       title: 'The Stress Test stopped for heat',
       evidence: `${describeStopReason(run.reason, tempUnit)} The test ran on ${startedAt}.`,
-      advice: 'If it happens again in a cool room with the case off, have the phone checked.',
+      advice: isSensorLimit
+        ? 'Some processors get this hot at full load; have the phone checked if it is also hot in everyday use.'
+        : 'If it happens again in a cool room with the case off, have the phone checked.',
     });
   }
-  if (run.throttled && run.stabilityPct !== null && run.stabilityPct < LOW_STABILITY_PCT) {
+  if (run.stabilityPct !== null && run.stabilityPct < LOW_STABILITY_PCT) {
     return createProblem({
       ...finding,
       severity: 'warning',

@@ -19,13 +19,13 @@ export const checkThrottling: LiveRule = ({ snapshot: { thermalStatus }, previou
   const level = THERMAL_STATUSES.indexOf(thermalStatus);
   const statusLabel = getThermalStatusLabel(thermalStatus);
   const severity = getSeverity(level, THERMAL_THRESHOLDS, previousSeverity);
-  if (!severity) return { outcome: 'good', detail: `Thermal status: ${statusLabel}` };
+  if (!severity) return { outcome: 'good', detail: `Android reports “${statusLabel}”` };
   return createProblem({
     id: 'thermal-throttling',
     severity,
     section: 'temperatures',
     title: 'Android is slowing the phone to cool it',
-    evidence: `The thermal status is “${statusLabel}”, level ${level} of ${THERMAL_STATUSES.length - 1}.`,
+    evidence: `It reports heat level ${level} of ${THERMAL_STATUSES.length - 1}, “${statusLabel}”.`,
     advice: 'Take off the case and pause games, video and charging for a few minutes.',
     action: { type: 'shortcut', shortcutId: 'battery-saver', label: 'Open Battery Saver' },
   });
@@ -67,6 +67,6 @@ export const checkMemory: LiveRule = ({ snapshot: { ram }, previousSeverity }) =
     title: 'Memory is low',
     evidence: `${formatRam(availableMB)} of ${formatRam(totalMB)} is available (${formatPercent(availablePct)}).`,
     advice: 'Close apps you aren’t using, or restart the phone if it stays slow.',
-    action: { type: 'shortcut', shortcutId: 'all-apps', label: 'Open apps' },
+    action: { type: 'shortcut', shortcutId: 'all-apps', label: 'Open app settings' },
   });
 };
