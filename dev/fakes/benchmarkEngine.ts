@@ -38,7 +38,7 @@ const IDLE_STATUS: EngineStatus = {
 
 /** With eight threads the demo phone scores about 9,400. */
 const POINTS_PER_THREAD: Record<CpuWorkload, number> = { sieve: 405, matrix: 440, hash: 332 };
-const SEQUENTIAL_BLOCK_BYTES = 2 ** 20;
+const SEQUENTIAL_BLOCK_BYTES = 4 * 2 ** 20;
 const RANDOM_BLOCK_BYTES = 4096;
 
 function createStoragePhases(fileBytes: number, randomPhaseDurationMs: number, isReadCached: boolean) {
@@ -146,7 +146,7 @@ export function createFakeBenchmarkEngine(
             storageResults[storagePhase] = result;
             remainingMs -= result.elapsedMs;
           }
-          return { storageResults };
+          return { storageResults, storagePhase: 'randomWrite', storagePhaseProgress: 1 };
         },
       });
       state.hasTemporaryFile = true;

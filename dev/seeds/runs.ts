@@ -1,4 +1,4 @@
-import type { BenchmarkRun, RunCurves } from '@/lib/benchmark/run';
+import { type BenchmarkRun, MAX_LABEL_LENGTH, type RunCurves } from '@/lib/benchmark/run';
 import type { RunRepository } from '@/services/runs/runRepository';
 import { createRun, createRunId } from '@/test/createRun';
 
@@ -123,10 +123,35 @@ const FINDINGS_SEEDS: Seed[] = [
   createCpuSeed(102, 9330),
 ];
 
+/** Valid in a report file, but unlike the runs that this release records. */
+const UNUSUAL_SEEDS: Seed[] = [
+  createCpuSeed(1, 9412),
+  {
+    ...createCpuSeed(2, 128_700),
+    imported: true,
+    workloadVersion: 2,
+    deviceLabel: 'Sample Phone with a label of the maximum length, '.repeat(3).slice(0, MAX_LABEL_LENGTH),
+  },
+  { ageHours: 3, imported: true, score: null, deviceLabel: 'Образец телефона' },
+  { ageHours: 4, imported: true, score: 0, deviceLabel: 'W'.repeat(MAX_LABEL_LENGTH) },
+  createStressSeed(5, 78, 78.4),
+  {
+    ageHours: 6,
+    kind: 'stress',
+    imported: true,
+    deviceLabel: 'هاتف تجريبي',
+    durationS: 60,
+    stabilityPct: null,
+    maxTempC: 38,
+    tempGroup: 'battery',
+  },
+];
+
 export async function seedRuns(repository: RunRepository, scenarios: ReadonlySet<string>): Promise<void> {
   const seeds = [
     ...(scenarios.has('populated') ? POPULATED_SEEDS : []),
     ...(scenarios.has('findings') ? FINDINGS_SEEDS : []),
+    ...(scenarios.has('unusual-runs') ? UNUSUAL_SEEDS : []),
   ];
   for (const [index, { ageHours, ...fields }] of seeds.entries()) {
     const startedAt = new Date(Date.now() - ageHours * HOUR_MS).toISOString();

@@ -6,6 +6,7 @@ import { advanceTime, renderApp } from '@/test/renderApp';
 test('Cancel stops the workers of a stress test, and the run shows as cancelled', async () => {
   const { platform } = await renderApp({ initialUrl: '/benchmark' });
   await pressButton(/^Stress Test/);
+  await pressButton('Set up and start');
   await pressButton('Start');
   await advanceTime(5000);
   expect(platform.benchmarkEngine.state.activeWorkerCount).toBe(8);
