@@ -6,6 +6,7 @@ import { LiveContext, useLiveStore } from '@/contexts/LiveContext';
 import { useSetting } from '@/contexts/SettingsContext';
 import { useHasSnapshot } from '@/hooks/live/useHasSnapshot';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
+import { restrictLineBreaks } from '@/lib/details/fields';
 import { HISTORY_RANGES, type HistoryRange } from '@/lib/history/ranges';
 import { LIVE_SAMPLE_COUNT } from '@/lib/live/liveSamples';
 import { createPausedStore, type LiveStore } from '@/lib/live/liveStore';
@@ -23,7 +24,7 @@ const RANGE_OPTIONS = [
 function getSubtitle(range: HistoryRange | null, pausedAt: string | undefined, refreshMs: number): string {
   if (range) return range.hourCount === 1 ? 'Last hour' : `Last ${range.hourCount} hours`;
   if (pausedAt) return `Paused at ${formatTimeWithSeconds(pausedAt)}`;
-  return `Last ${LIVE_SAMPLE_COUNT} samples · every ${formatRefreshInterval(refreshMs)}`;
+  return restrictLineBreaks(`Last ${LIVE_SAMPLE_COUNT} samples · every ${formatRefreshInterval(refreshMs)}`);
 }
 
 export function MonitorScreen() {

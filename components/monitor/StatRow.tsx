@@ -14,7 +14,7 @@ export function StatRow({ stats }: { stats: readonly { label: string; value: str
           <AppText variant="meta" isMuted>
             {label}
           </AppText>
-          <AppText variant="label" isNumeric isCentered>
+          <AppText variant="label" isNumeric numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </AppText>
         </View>
@@ -25,5 +25,5 @@ export function StatRow({ stats }: { stats: readonly { label: string; value: str
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: SPACING.sm, borderRadius: RADII.control },
-  stat: { flex: 1, alignItems: 'center' },
+  stat: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
 });

@@ -5,6 +5,7 @@ import { AppText, IconTile, RowContainer } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import { useSetting } from '@/contexts/SettingsContext';
 import { useLiveState } from '@/hooks/live/useLiveState';
+import { restrictLineBreaks } from '@/lib/details/fields';
 import { CATEGORY_TITLES, type Category } from '@/lib/live/categories';
 import { isReading } from '@/lib/live/liveSamples';
 import { getLiveSummary } from '@/lib/live/liveSummary';
@@ -14,6 +15,8 @@ import { CategoryIndicator, hasIndicator } from './CategoryIndicator';
 
 /** Below this window width the indicator narrows, so that the value stays on one line. */
 const COMPACT_MAX_WIDTH = 400;
+/** Below this one it is omitted: a changing value would otherwise switch between one and two lines. */
+const INDICATOR_MIN_WIDTH = 330;
 /** Their caption repeats the second half of `value`, so the expanded form shows the headline. */
 const HEADLINE_CATEGORIES: readonly Category[] = ['display', 'temps'];
 
@@ -35,8 +38,9 @@ export function CategoryRow({ category, isExpanded = false }: CategoryRowProps) 
   const { value, caption, pct, isEstimated } = summary;
   const label = CATEGORY_TITLES[category] + (isEstimated ? ' · estimated' : '');
   const isAvailable = isReading(value);
-  const rowIndicatorStyle =
-    width / fontScale < COMPACT_MAX_WIDTH ? styles.compactIndicator : styles.indicator;
+  const scaledWidth = width / fontScale;
+  const showsIndicator = isAvailable && scaledWidth >= INDICATOR_MIN_WIDTH && hasIndicator(category, pct);
+  const rowIndicatorStyle = scaledWidth < COMPACT_MAX_WIDTH ? styles.compactIndicator : styles.indicator;
   return (
     <RowContainer aria-label={`${label}, ${value}`} onPress={() => router.navigate(`/detail/${category}`)}>
       <IconTile name={CATEGORY_ICONS[category]} tone={category} size={isExpanded ? 48 : 36} />
@@ -50,7 +54,7 @@ export function CategoryRow({ category, isExpanded = false }: CategoryRowProps) 
             isMuted={!isAvailable}
             isNumeric
           >
-            {value}
+            {restrictLineBreaks(value)}
           </AppText>
           {caption ? (
             <AppText variant="caption" isMuted isNumeric>
@@ -58,7 +62,7 @@ export function CategoryRow({ category, isExpanded = false }: CategoryRowProps) 
             </AppText>
           ) : null}
         </View>
-        {isAvailable && hasIndicator(category, pct) && (
+        {showsIndicator && (
           <View style={isExpanded ? styles.expandedIndicator : rowIndicatorStyle}>
             <CategoryIndicator category={category} pct={pct} size={isExpanded ? 'large' : 'small'} />
           </View>

@@ -22,7 +22,7 @@ export function getBatteryGroups(battery: Battery, tempUnit: TempUnit): DetailGr
         { label: 'Status', value: getBatteryStatusLabel(battery.status) },
         { label: 'Power source', value: getPowerSourceLabel(battery.powerSource) },
         { label: 'Remaining charge', value: formatCharge(battery.capacityMAh) },
-        { label: 'Battery saver', value: formatFlag(battery.batterySaver, 'On', 'Off') },
+        { label: 'Battery Saver', value: formatFlag(battery.batterySaver, 'On', 'Off') },
       ],
     },
     {

@@ -86,7 +86,7 @@ test('Battery lists charge, power and condition', () => {
       Status: 'Discharging',
       'Power source': 'Battery',
       'Remaining charge': '4,000 mAh',
-      'Battery saver': 'Off',
+      'Battery Saver': 'Off',
     },
     Power: { Voltage: '4.00 V', Current: '−500 mA', Power: '−2.0 W' },
     Condition: {

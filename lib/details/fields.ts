@@ -27,6 +27,11 @@ export function joinAvailable(parts: readonly (string | null)[]): string {
   return parts.filter((part) => part !== null && part !== NOT_AVAILABLE).join(' · ') || NOT_AVAILABLE;
 }
 
+/** Makes text from `joinAvailable` wrap only after a middle dot, never between a number and its unit. */
+export function restrictLineBreaks(text: string): string {
+  return text.includes(' · ') ? text.replace(/ /g, '\u00a0').replace(/·\u00a0/g, '· ') : text;
+}
+
 /** Joins two formatted quantities and states a shared unit once: "4.9 of 7.4 GB", "512 MB of 2.0 GB". */
 export function joinQuantities(first: string, separator: string, second: string): string {
   if (first === NOT_AVAILABLE || second === NOT_AVAILABLE) return NOT_AVAILABLE;

@@ -11,7 +11,7 @@ import {
 } from './deviceModule';
 
 /** The results of one read of each `DeviceModule` method. An absent key or path is unreadable. */
-export const captureSampleSchema = z.object({
+const captureSampleSchema = z.object({
   /** Monotonic time since the first sample. Without it, samples are one second apart. */
   elapsedMs: z.number().nonnegative().optional(),
   /** Content by path. */

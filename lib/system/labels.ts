@@ -58,7 +58,7 @@ export const getSensorGroupLabel = createLabelGetter<SensorGroup>({
   gpu: 'GPU',
   battery: 'Battery',
   surface: 'Surface',
-  modem: 'Modem and radios',
+  modem: 'Modem and radio',
   power: 'Power and charging',
   other: 'Other',
 });

@@ -5,7 +5,7 @@ const nullableNumber = z.number().nullable();
 const nullableInteger = z.int().nullable();
 const nullableString = z.string().nullable();
 
-export const cpuClusterSchema = z.object({
+const cpuClusterSchema = z.object({
   /** Indexes into the per-core arrays of `cpu`. */
   coreIndexes: z.array(z.int()),
   coreName: nullableString,
@@ -14,7 +14,7 @@ export const cpuClusterSchema = z.object({
   governor: nullableString,
 });
 
-export const cpuSchema = z.object({
+const cpuSchema = z.object({
   cores: nullableInteger,
   /** One entry per present core; null for an offline or unreadable core. */
   loadPct: z.array(nullableNumber),
@@ -29,7 +29,7 @@ export const cpuSchema = z.object({
 });
 
 /** Binary units: 1 MB is 2²⁰ bytes. */
-export const ramSchema = z.object({
+const ramSchema = z.object({
   totalMB: nullableInteger,
   usedMB: nullableInteger,
   availableMB: nullableInteger,
@@ -56,7 +56,7 @@ export const batterySchema = z.object({
   batterySaver: z.boolean().nullable(),
 });
 
-export const displaySchema = z.object({
+const displaySchema = z.object({
   widthPx: nullableInteger,
   heightPx: nullableInteger,
   densityDpi: nullableInteger,
@@ -67,17 +67,17 @@ export const displaySchema = z.object({
 });
 
 /** Decimal units: 1 MB is 10⁶ bytes. */
-export const storageVolumeSchema = z.object({
+const storageVolumeSchema = z.object({
   totalMB: z.int(),
   freeMB: z.int(),
   kind: z.enum(['internal', 'removable']),
 });
 
-export const storageActivitySchema = z.object({ readBps: nullableInteger, writeBps: nullableInteger });
+const storageActivitySchema = z.object({ readBps: nullableInteger, writeBps: nullableInteger });
 
 export const SENSOR_GROUPS = ['cpu', 'gpu', 'battery', 'surface', 'modem', 'power', 'other'] as const;
 
-export const temperatureSchema = z.object({
+const temperatureSchema = z.object({
   /** The thermal zone's `type`. Not unique: use `id` as the key. */
   sensor: z.string(),
   c: z.number(),
@@ -96,7 +96,7 @@ export const THERMAL_STATUSES = [
   'shutdown',
 ] as const;
 
-export const networkSchema = z.object({
+const networkSchema = z.object({
   /** Bytes per second. */
   rxBps: nullableInteger,
   txBps: nullableInteger,
@@ -105,7 +105,7 @@ export const networkSchema = z.object({
   txTotalBytes: nullableInteger,
 });
 
-export const systemSchema = z.object({
+const systemSchema = z.object({
   manufacturer: nullableString,
   model: nullableString,
   osVersion: nullableString,
