@@ -1,6 +1,5 @@
 import { createContext, useContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
-import { useRunStartRecorder } from '@/hooks/history/useRunStartRecorder';
 import { connectLiveStore, createLiveStore, type LiveStore } from '@/lib/live/liveStore';
 
 import { useServices } from './ServicesContext';
@@ -19,8 +18,6 @@ export function LiveProvider({ children }: { children: ReactNode }) {
     () => connectLiveStore(store, { sampler, clock, getRefreshMs: () => getRefreshMs() }),
     [store, sampler, clock],
   );
-
-  useRunStartRecorder();
 
   return <LiveContext value={store}>{children}</LiveContext>;
 }

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useSetting } from '@/contexts/SettingsContext';
+import { useRunStartRecorder } from '@/hooks/history/useRunStartRecorder';
 import { useShortcutAvailabilitySync } from '@/hooks/shortcuts/useShortcutAvailabilitySync';
 import { useWidgetSync } from '@/hooks/widgets/useWidgetSync';
 
@@ -32,6 +33,7 @@ export function useLaunchWork() {
       .then(() => queryClient.invalidateQueries({ queryKey: ['runs'] }));
   }, [runController, queryClient]);
 
+  useRunStartRecorder();
   useShortcutAvailabilitySync();
   useWidgetSync();
 }

@@ -12,6 +12,7 @@ import { createRunRepository } from './runs/runRepository';
 import { createSampleRepository } from './samples/sampleRepository';
 import { createSettingsRepository } from './settings/settingsRepository';
 import { createShortcutRepository } from './shortcuts/shortcutRepository';
+import { createCalibrationRepository } from './system/calibrationRepository';
 import { createSystemSource } from './system/systemSource';
 import { createTestResultRepository } from './testResults/testResultRepository';
 import { createWidgetRepository } from './widgets/widgetRepository';
@@ -21,7 +22,7 @@ export function createServices({ benchmarkEngine, deviceModule, sqlDriver, ...pl
   const { appLifecycle, clock, createId, keyValueStore } = platform;
   const database = createDatabase(sqlDriver);
   const runs = createRunRepository(database);
-  const systemSource = createSystemSource(deviceModule, clock);
+  const systemSource = createSystemSource(deviceModule, clock, createCalibrationRepository(keyValueStore));
   const sampler = createSampler({ source: systemSource, clock, appLifecycle });
   return {
     ...platform,

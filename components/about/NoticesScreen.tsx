@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, VirtualList } from 'react-native';
 
-import { AppText, Icon, ListRow, Page, RowGroupItem, Sheet } from '@/components/ui';
+import { AppText, Icon, ListRow, Page, RowGroupItem, Sheet, VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import NOTICES from '@/lib/about/notices.json';
 
@@ -14,7 +13,7 @@ export function NoticesScreen() {
   const [openLibrary, setOpenLibrary] = useState<(typeof LIBRARIES)[number] | null>(null);
   return (
     <Page title="Open-source notices" isPushed isNarrow hasOwnScroll>
-      <FlashList
+      <VirtualList
         data={LIBRARIES}
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => (

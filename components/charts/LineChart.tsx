@@ -116,7 +116,7 @@ export function LineChart({
         <View style={[styles.ticks, axisStyle]}>
           {ticks.map((tick, index) => (
             <AppText key={index} variant="meta" isMuted numberOfLines={1}>
-              {Number(tick.toPrecision(6))}
+              {String(Number(tick.toPrecision(6))).replace('-', '−')}
             </AppText>
           ))}
         </View>

@@ -12,8 +12,13 @@ interface SeriesShapeProps extends PlotSize {
 /** One line with its fading area, for use inside an `Svg`. */
 export function SeriesShape({ values, range, color, width, height }: SeriesShapeProps) {
   const gradientId = useId();
-  const { line, area } = createSeriesPaths(values, range, { width, height });
-  if (line === '') return null;
+  const { line, area, dots } = createSeriesPaths(values, range, { width, height });
+  const strokeProps = {
+    fill: 'none',
+    stroke: color,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  } as const;
   return (
     <>
       <Defs>
@@ -22,15 +27,9 @@ export function SeriesShape({ values, range, color, width, height }: SeriesShape
           <Stop offset={1} stopColor={color} stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Path d={area} fill={`url(#${gradientId})`} />
-      <Path
-        d={line}
-        fill="none"
-        stroke={color}
-        strokeWidth={1.75}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      {area !== '' && <Path d={area} fill={`url(#${gradientId})`} />}
+      {line !== '' && <Path d={line} {...strokeProps} strokeWidth={1.75} />}
+      {dots !== '' && <Path d={dots} {...strokeProps} strokeWidth={5} />}
     </>
   );
 }

@@ -19,11 +19,11 @@ describe('createSeriesPaths', () => {
   });
 
   it('draws an isolated value as a dot', () => {
-    expect(createSeriesPaths([null, 50, null], RANGE, SIZE).line).toBe('M20 5h0.1');
+    expect(createSeriesPaths([null, 50, null], RANGE, SIZE).dots).toBe('M20 5h0.1');
   });
 
   it('draws nothing when every value is a gap', () => {
-    expect(createSeriesPaths([null, null], RANGE, SIZE)).toEqual({ line: '', area: '' });
+    expect(createSeriesPaths([null, null], RANGE, SIZE)).toEqual({ line: '', area: '', dots: '' });
   });
 });
 

@@ -57,20 +57,24 @@ function roundCoordinate(coordinate: number): number {
   return Math.round(coordinate * 10) / 10;
 }
 
-/** Returns SVG path data for the line and the area under it. Both break at each gap. */
+/** Returns SVG path data for the line, the area under it, and the isolated values. A gap breaks the line. */
 export function createSeriesPaths(values: SeriesValues, range: ValueRange, { width, height }: PlotSize) {
   let line = '';
   let area = '';
+  let dots = '';
   values.forEach((value, index) => {
     if (value === null) return;
     const x = roundCoordinate(getPlotX(index, values.length, width));
     const point = `${x} ${roundCoordinate(getPlotY(value, range, height))}`;
     const isSegmentStart = (values[index - 1] ?? null) === null;
     const isSegmentEnd = (values[index + 1] ?? null) === null;
+    if (isSegmentStart && isSegmentEnd) {
+      // With a round line cap, a minimal segment is a dot.
+      dots += `M${point}h0.1`;
+      return;
+    }
     line += (isSegmentStart ? 'M' : 'L') + point;
-    // With a round line cap, a minimal segment shows an isolated value as a dot.
-    if (isSegmentStart && isSegmentEnd) line += 'h0.1';
     area += `${isSegmentStart ? `M${x} ${height}` : ''}L${point}${isSegmentEnd ? `V${height}Z` : ''}`;
   });
-  return { line, area };
+  return { line, area, dots };
 }

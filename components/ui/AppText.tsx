@@ -13,6 +13,13 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:°[CF]|%|min|s|[kMG]B|mAh?|W|[MG]Hz)(?![a-z]))/g;
+
+/** Stops a sentence from wrapping between a number and its unit. A bare value may wrap there if it must. */
+function bindUnits(text: string): string {
+  return text.endsWith('.') ? text.replace(SPACE_BEFORE_UNIT, '$1\u00A0') : text;
+}
+
 export function AppText({
   variant = 'body',
   isMuted,
@@ -20,11 +27,12 @@ export function AppText({
   isNumeric,
   isCentered,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
   // Inter's tabular figures also widen the hyphen, which would split "Wi-Fi" or a date.
-  const hasHyphen = typeof textProps.children === 'string' && /\w-\w/.test(textProps.children);
+  const hasHyphen = typeof children === 'string' && /\w-\w/.test(children);
   return (
     <Text
       {...textProps}
@@ -35,7 +43,9 @@ export function AppText({
         isCentered && styles.centered,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? bindUnits(children) : children}
+    </Text>
   );
 }
 

@@ -10,8 +10,14 @@ import { IconTile, type IconName } from './Icon';
 /** The layout and pressed state of every row. It is a plain view when it has no press handler. */
 export function RowContainer({ children, ...pressableProps }: PressableProps & { children: ReactNode }) {
   const { colors } = useTheme();
-  if (!pressableProps.onPress && !pressableProps.onLongPress)
-    return <View style={styles.row}>{children}</View>;
+  if (!pressableProps.onPress && !pressableProps.onLongPress) {
+    const label = pressableProps['aria-label'];
+    return (
+      <View accessible={label !== undefined} aria-label={label} style={styles.row}>
+        {children}
+      </View>
+    );
+  }
   return (
     <Pressable
       role="button"

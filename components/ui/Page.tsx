@@ -15,7 +15,7 @@ const MIN_HEIGHT_WITH_KEYBOARD = 480;
 interface PageProps extends PageHeaderProps {
   /** Pinned under the content and above the keyboard. */
   footer?: ReactNode;
-  /** Set when the content scrolls by itself, as a FlashList does. */
+  /** Set when the content scrolls by itself, as a VirtualList does. */
   hasOwnScroll?: boolean;
   /** Keeps one readable column in the wide layout, as for a form. */
   isNarrow?: boolean;
@@ -58,7 +58,9 @@ export function Page({ footer, hasOwnScroll, isNarrow, children, ...headerProps 
             {children}
           </ScrollView>
         )}
-        {footer && !isContentOnly ? <View style={[columnStyle, styles.footer]}>{footer}</View> : null}
+        {footer && !isContentOnly ? (
+          <View style={[columnStyle, styles.footer, isWide && styles.wideFooter]}>{footer}</View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -69,5 +71,6 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center' },
   stack: { gap: SPACING.md },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
-  footer: { maxWidth: CONTENT_MAX_WIDTH.narrow, gap: SPACING.sm, paddingVertical: SPACING.md },
+  footer: { gap: SPACING.sm, paddingVertical: SPACING.md },
+  wideFooter: { maxWidth: CONTENT_MAX_WIDTH.narrow },
 });

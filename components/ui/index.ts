@@ -22,3 +22,4 @@ export { TextField } from './TextField';
 export { showToast, ToastHost } from './Toast';
 export { CheckboxRow, SwitchRow } from './ToggleRows';
 export { ValueRow } from './ValueRow';
+export { VirtualList, type VirtualListRef } from './VirtualList';
