@@ -1,6 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import { AppText, RowGroupItem, SectionHeading } from '@/components/ui';
 import { SPACING } from '@/constants/design';
@@ -40,7 +39,10 @@ function renderItem({ item }: ListRenderItemInfo<ListItem>) {
   );
 }
 
-/** Every field of `category`. It is virtualised, because a phone can have 100 temperature sensors. */
+/**
+ * Every field of `category`. It is virtualised, because a phone can have 100 temperature sensors.
+ * Sensors come and go, and FlashList 2.0 can throw when its data shrinks, so this is a FlatList.
+ */
 export function FieldList({ category, header }: { category: Category; header?: ReactElement }) {
   const tempUnit = useSetting('tempUnit');
   const snapshot = useLiveValue((latest) => latest);
@@ -49,12 +51,12 @@ export function FieldList({ category, header }: { category: Category; header?: R
   const items = groups.flatMap((group) => getGroupItems(group, isWarmingUp));
   const hasCopyableValue = items.some((item) => item.type === 'field' && isReading(item.field.value));
   return (
-    <FlashList
+    <FlatList
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={20}
+      windowSize={5}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.groupEnd}
       ListFooterComponent={
