@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createRun } from '@/test/createRun';
+import { pressButton } from '@/test/pressButton';
 import { advanceTime, renderApp } from '@/test/renderApp';
 
 it('has no finding on the healthy demo phone', async () => {
@@ -46,4 +47,13 @@ it('drops a heat stop once a later stress test has completed', async () => {
     prepare: ({ services }) => Promise.all([heatStop, laterRun].map(services.runs.saveRun)),
   });
   expect(screen.getByRole('button', { name: /All looks good/ })).toBeOnTheScreen();
+});
+
+it.each([
+  ['Run CPU Score', /^\/benchmark\/run\/cpu$/],
+  ['See the run', /^\/benchmark\/result\/.*0002$/],
+])('the button %s opens its screen', async (name, expectedPathname) => {
+  const { getPathname } = await renderApp({ initialUrl: '/health', scenarios: ['findings'] });
+  await pressButton(name);
+  expect(getPathname()).toMatch(expectedPathname);
 });

@@ -1,7 +1,8 @@
 import { isHeatReason, type RunSummary } from '@/lib/benchmark/run';
 import { describeStopReason, formatStorageSpeed, getRunResultText } from '@/lib/benchmark/runText';
+import { SENSOR_LIMIT_C } from '@/lib/benchmark/safetyLimits';
 import { formatDateTime } from '@/lib/format/dateTime';
-import { formatInteger, formatPercent } from '@/lib/format/quantities';
+import { formatDuration, formatInteger, formatPercent, formatTemperature } from '@/lib/format/quantities';
 import { calculateMedian } from '@/lib/math/statistics';
 import type { TempUnit } from '@/lib/settings/settings';
 
@@ -81,17 +82,25 @@ export function checkStressTest(run: RunSummary | null, tempUnit: TempUnit): Che
     action: { type: 'run', runId: run.id, label: 'See the run' },
   } as const;
   const startedAt = formatDateTime(run.startedAt);
-  if (run.reason && isHeatReason(run.reason)) {
-    // Many healthy processors reach the sensor limit under full load; a healthy battery stays far under its own.
-    const isSensorLimit = run.reason.code === 'sensorHot';
+  // Many healthy processors reach the sensor limit, so it is a warning. It quotes no reading, because
+  // `buildReport` hides only the critical finding when the Temperatures section is off.
+  if (run.reason?.code === 'sensorHot') {
+    const limit = formatTemperature(SENSOR_LIMIT_C, tempUnit, 0);
     return createProblem({
       ...finding,
-      severity: isSensorLimit ? 'warning' : 'critical',
+      severity: 'warning',
       title: 'The Stress Test stopped for heat',
+      evidence: `It hit the ${limit} safety limit after ${formatDuration(run.durationS)}, on ${startedAt}.`,
+      advice: 'Some phones get this hot at full load; have it checked if it is also hot in everyday use.',
+    });
+  }
+  if (run.reason && isHeatReason(run.reason)) {
+    return createProblem({
+      ...finding,
+      severity: 'critical',
+      title: 'The phone overheated in the Stress Test',
       evidence: `${describeStopReason(run.reason, tempUnit)} The test ran on ${startedAt}.`,
-      advice: isSensorLimit
-        ? 'Some processors get this hot at full load; have the phone checked if it is also hot in everyday use.'
-        : 'If it happens again in a cool room with the case off, have the phone checked.',
+      advice: 'If it happens again in a cool room with the case off, have the phone checked.',
     });
   }
   if (run.stabilityPct !== null && run.stabilityPct < LOW_STABILITY_PCT) {
