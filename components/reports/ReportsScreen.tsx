@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
+import { FlatList } from 'react-native';
 
 import {
   Button,
@@ -45,11 +45,9 @@ export function ReportsScreen() {
   if (summaries?.length) {
     return (
       <Page {...PAGE_PROPS} hasOwnScroll footer={<CreateReportButton />}>
-        <FlashList
+        <FlatList
           data={summaries}
           keyExtractor={({ id }) => id}
-          // A new report is inserted at the top and must be visible there.
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             <SectionHeading title="Saved reports" action={<ImportReportAction variant="text" />} />
           }

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { FlatList, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -47,11 +46,12 @@ function AppList({ searchText, onPick }: { searchText: string; onPick: AppPicker
 
   const matches = searchApps(searchText);
   return (
-    <FlashList
+    <FlatList
       data={matches}
       keyExtractor={(app) => app.packageName}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      // Each mounted row loads its app's icon.
+      windowSize={5}
       contentContainerStyle={styles.listContent}
       ListEmptyComponent={
         <EmptyState

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { RowGroupItem, SectionHeading, useIsWideLayout } from '@/components/ui';
 import { SPACING } from '@/constants/design';
@@ -8,7 +7,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { ShortcutEntry } from '@/lib/shortcuts/entries';
 import { createListItems, type ShortcutListItem } from '@/lib/shortcuts/listItems';
 
-export type ShortcutListRef = FlashListRef<ShortcutListItem>;
+export type ShortcutListRef = FlatList<ShortcutListItem>;
 
 interface ShortcutListProps {
   ref?: Ref<ShortcutListRef>;
@@ -45,20 +44,20 @@ export function ShortcutList({ ref, entries, renderEntry, header, emptyState }: 
     );
   }
 
+  // Not FlashList: it throws if its data shrinks, as in a search, while a cell's layout event is queued.
   return (
-    <FlashList
+    <FlatList
       ref={ref}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
+      initialNumToRender={16}
+      windowSize={5}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // Otherwise a new first group, such as Favourites, is inserted above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -3,7 +3,8 @@ import type { Page } from 'playwright-core';
 import type { ScreenState } from '@/e2e/support/screenState';
 
 const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
-const waitForList = (page: Page) => page.getByText('All settings').waitFor();
+const waitForText = (text: string) => (page: Page) => page.getByText(text).waitFor();
+const waitForList = waitForText('All settings');
 
 async function searchShortcuts(page: Page, text: string) {
   await waitForList(page);
@@ -66,8 +67,13 @@ export const SCREEN_STATES: ScreenState[] = [
     scenario: 'launch-error',
     prepare: (page) => pressButton(page, /^All settings/),
   },
-  { name: 'shortcuts-hidden', path: '/shortcuts/hidden', scenario: 'populated' },
-  { name: 'shortcuts-hidden-empty', path: '/shortcuts/hidden' },
+  {
+    name: 'shortcuts-hidden',
+    path: '/shortcuts/hidden',
+    scenario: 'populated',
+    prepare: waitForText('Printing'),
+  },
+  { name: 'shortcuts-hidden-empty', path: '/shortcuts/hidden', prepare: waitForText('Nothing is hidden') },
   { name: 'shortcut-new', path: '/shortcuts/new' },
   {
     name: 'shortcut-invalid',
@@ -77,8 +83,13 @@ export const SCREEN_STATES: ScreenState[] = [
       await pressButton(page, 'Save');
     },
   },
-  { name: 'shortcut-edit', path: '/shortcuts/demo-shortcut-helpdesk', scenario: 'populated' },
-  { name: 'shortcut-not-found', path: '/shortcuts/unknown' },
+  {
+    name: 'shortcut-edit',
+    path: '/shortcuts/demo-shortcut-helpdesk',
+    scenario: 'populated',
+    prepare: waitForText('Try it'),
+  },
+  { name: 'shortcut-not-found', path: '/shortcuts/unknown', prepare: waitForText('Shortcut not found') },
   {
     name: 'shortcut-app-picker',
     path: '/shortcuts/demo-shortcut-helpdesk',
