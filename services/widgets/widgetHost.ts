@@ -1,1 +1,0 @@
-export type { WidgetHost } from '@/lib/widgets/widgetHost';
