@@ -1,7 +1,8 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, RowGroupItem, SectionHeading } from '@/components/ui';
+import { AppText, RowGroupItem, SectionHeading, VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import { useSetting } from '@/contexts/SettingsContext';
 import { useIsWarmingUp } from '@/hooks/live/useIsWarmingUp';
@@ -39,10 +40,7 @@ function renderItem({ item }: ListRenderItemInfo<ListItem>) {
   );
 }
 
-/**
- * Every field of `category`. It is virtualised, because a phone can have 100 temperature sensors.
- * Sensors come and go, and FlashList 2.0 can throw when its data shrinks, so this is a FlatList.
- */
+/** Every field of `category`. It is virtualised, because a phone can have 100 temperature sensors. */
 export function FieldList({ category, header }: { category: Category; header?: ReactElement }) {
   const tempUnit = useSetting('tempUnit');
   const snapshot = useLiveValue((latest) => latest);
@@ -51,12 +49,11 @@ export function FieldList({ category, header }: { category: Category; header?: R
   const items = groups.flatMap((group) => getGroupItems(group, isWarmingUp));
   const hasCopyableValue = items.some((item) => item.type === 'field' && isReading(item.field.value));
   return (
-    <FlatList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
-      initialNumToRender={20}
-      windowSize={5}
+      getItemType={({ type }) => type}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.groupEnd}
       ListFooterComponent={

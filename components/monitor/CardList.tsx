@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsWideLayout } from '@/components/ui';
+import { useIsWideLayout, VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 
 interface CardListProps<Item> {
@@ -18,7 +17,7 @@ export function CardList<Item>({ items, getKey, renderCard, header, footer }: Ca
   const columnCount = useIsWideLayout() ? 2 : 1;
   return (
     <View style={styles.list}>
-      <FlashList
+      <VirtualList
         key={columnCount}
         data={items}
         numColumns={columnCount}
@@ -26,7 +25,6 @@ export function CardList<Item>({ items, getKey, renderCard, header, footer }: Ca
         renderItem={({ item }) => <View style={[styles.gutter, styles.card]}>{renderCard(item)}</View>}
         ListHeaderComponent={<View style={styles.gutter}>{header}</View>}
         ListFooterComponent={footer && <View style={[styles.gutter, styles.card]}>{footer}</View>}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </View>
   );
