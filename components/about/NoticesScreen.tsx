@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, VirtualList } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Icon, ListRow, Page, RowGroupItem, Sheet, VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/design';
