@@ -17,6 +17,7 @@ import type { ScreenState } from './support/screenState';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const LAYOUT_DELAY_MS = 700;
+const HIDE_DEV_OVERLAY = '.__expo_fast_refresh { display: none !important }';
 
 const { values: options, positionals: featureNames } = parseArgs({
   allowPositionals: true,
@@ -40,7 +41,10 @@ async function captureVariants(page: Page, name: string) {
     for (const theme of themes) {
       await page.emulateMedia({ colorScheme: theme });
       await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}-${size}-${theme}.png`) });
+      await page.screenshot({
+        path: join(OUTPUT_DIRECTORY, `${name}-${size}-${theme}.png`),
+        style: HIDE_DEV_OVERLAY,
+      });
     }
   }
 }
