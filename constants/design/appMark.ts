@@ -9,7 +9,7 @@ export function createMarkElements(color: string): string {
   </g>`;
 }
 
-export const MARK_BACKGROUND = '#2563EB';
+const MARK_BACKGROUND = '#2563EB';
 
 /** The mark in white on its rounded blue tile. */
 export const APP_ICON_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="14 14 80 80">

@@ -15,7 +15,7 @@ export function useDataSources() {
         loadMethod: getLoadMethod(snapshot.cpu),
         sources: listDataSources(snapshot),
         usedZoneCount: snapshot.temps?.length ?? 0,
-        ignoredZones: (await systemSource.readDiagnostics()).ignoredZones,
+        ignoredZones: await systemSource.readIgnoredZones(),
       };
     },
   }).data;

@@ -10,12 +10,6 @@ export interface HardwarePresence {
   hasVibrator: boolean;
 }
 
-export interface SourceDiagnostics {
-  ignoredZones: IgnoredZone[];
-  /** Every /proc and /sys path requested so far, with the outcome of its last read. */
-  files: { path: string; isReadable: boolean }[];
-}
-
 /**
  * Device data. No method rejects or hangs: an unreadable or timed-out source gives null values.
  * A method that returns a rate reads twice with its own baseline, so callers never affect each other.
@@ -37,7 +31,7 @@ export interface SystemSource {
   /** Every section, with valid load and rates. Takes about 2 s. */
   readSnapshot(): Promise<Snapshot>;
   readHardwarePresence(): Promise<HardwarePresence>;
-  readDiagnostics(): Promise<SourceDiagnostics>;
+  readIgnoredZones(): Promise<IgnoredZone[]>;
   /** For periodic reading: each rate covers the time since an earlier call on the same readers. */
   createSectionReaders(): SectionReaders;
 }

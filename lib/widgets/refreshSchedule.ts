@@ -2,7 +2,7 @@ import type { WidgetCapabilities, WidgetHost } from './widgetHost';
 
 /** The shortest `updatePeriodMillis` that Android honours. */
 export const NORMAL_INTERVAL_MS = 1_800_000;
-export const FAST_INTERVAL_MS = 300_000;
+const FAST_INTERVAL_MS = 300_000;
 
 const FAST_REFRESH_KEY = 'widgetFastRefresh';
 const PERMISSION_MIN_API_LEVEL = 31;

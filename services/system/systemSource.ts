@@ -28,14 +28,8 @@ export function createSystemSource(
   clock: Clock,
   calibrations?: CalibrationRepository,
 ): SystemSource {
-  const isReadableByPath = new Map<string, boolean>();
-
-  async function readFiles(paths: readonly string[], keepOpen: boolean) {
-    const contents = await deviceModule.readFiles(paths, keepOpen);
-    paths.forEach((path, index) => isReadableByPath.set(path, typeof contents[index] === 'string'));
-    return contents;
-  }
-
+  const readFiles: DeviceModule['readFiles'] = async (paths, keepOpen) =>
+    deviceModule.readFiles(paths, keepOpen);
   const { readTemps, getIgnoredZones } = createThermalReader(readFiles);
   const createSectionReaders = createSectionReadersFactory({
     deviceModule,
@@ -82,14 +76,10 @@ export function createSystemSource(
       ]);
       return { hasTorch, hasVibrator };
     },
-    async readDiagnostics() {
-      // One read of every section, so that the result is complete even when nothing has sampled yet.
-      const reads = Object.values(createSectionReaders()).map((read) => read());
-      await resolveWithin<unknown>(Promise.all(reads), READ_TIMEOUT_MS, null);
-      return {
-        ignoredZones: await resolveWithin(getIgnoredZones(), READ_TIMEOUT_MS, []),
-        files: Array.from(isReadableByPath, ([path, isReadable]) => ({ path, isReadable })),
-      };
+    async readIgnoredZones() {
+      // A zone's value can be the reason, so the zones are read first.
+      await readSection('temps');
+      return resolveWithin(getIgnoredZones(), READ_TIMEOUT_MS, []);
     },
     createSectionReaders,
   };
