@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { FlatList } from 'react-native';
 
 import {
   Button,
@@ -11,6 +10,7 @@ import {
   SectionHeading,
   SkeletonRows,
   UnavailableState,
+  VirtualList,
 } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useReportSummaries } from '@/hooks/reports/useReports';
@@ -45,7 +45,7 @@ export function ReportsScreen() {
   if (summaries?.length) {
     return (
       <Page {...PAGE_PROPS} hasOwnScroll footer={<CreateReportButton />}>
-        <FlatList
+        <VirtualList
           data={summaries}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={

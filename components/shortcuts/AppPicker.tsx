@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { FlatList, Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -11,6 +11,7 @@ import {
   RowGroupItem,
   SearchField,
   SkeletonRows,
+  VirtualList,
 } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -46,12 +47,10 @@ function AppList({ searchText, onPick }: { searchText: string; onPick: AppPicker
 
   const matches = searchApps(searchText);
   return (
-    <FlatList
+    <VirtualList
       data={matches}
       keyExtractor={(app) => app.packageName}
       keyboardShouldPersistTaps="handled"
-      // Each mounted row loads its app's icon.
-      windowSize={5}
       contentContainerStyle={styles.listContent}
       ListEmptyComponent={
         <EmptyState

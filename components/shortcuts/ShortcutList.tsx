@@ -1,16 +1,20 @@
 import { useMemo, type ReactElement, type Ref } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { RowGroupItem, SectionHeading, useIsWideLayout } from '@/components/ui';
+import {
+  RowGroupItem,
+  SectionHeading,
+  useIsWideLayout,
+  VirtualList,
+  type VirtualListRef,
+} from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { ShortcutEntry } from '@/lib/shortcuts/entries';
 import { createListItems, type ShortcutListItem } from '@/lib/shortcuts/listItems';
 
-export type ShortcutListRef = FlatList<ShortcutListItem>;
-
 interface ShortcutListProps {
-  ref?: Ref<ShortcutListRef>;
+  ref?: Ref<VirtualListRef>;
   entries: readonly ShortcutEntry[];
   renderEntry: (entry: ShortcutEntry) => ReactElement;
   header?: ReactElement | null;
@@ -44,15 +48,13 @@ export function ShortcutList({ ref, entries, renderEntry, header, emptyState }: 
     );
   }
 
-  // Not FlashList: it throws if its data shrinks, as in a search, while a cell's layout event is queued.
   return (
-    <FlatList
+    <VirtualList
       ref={ref}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
-      initialNumToRender={16}
-      windowSize={5}
+      getItemType={(item) => item.type}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}

@@ -11,6 +11,7 @@ import {
   SearchField,
   showToast,
   SkeletonRows,
+  type VirtualListRef,
 } from '@/components/ui';
 import { useShortcutAvailabilities } from '@/hooks/shortcuts/useDeviceShortcutState';
 import { useShortcutEntries } from '@/hooks/shortcuts/useStoredShortcuts';
@@ -18,7 +19,7 @@ import { UNAVAILABLE_TEXTS } from '@/lib/shortcuts/availability';
 import { getEntrySearchText, type ShortcutEntry } from '@/lib/shortcuts/entries';
 import { createSearch } from '@/lib/shortcuts/search';
 
-import { ShortcutList, type ShortcutListRef } from './ShortcutList';
+import { ShortcutList } from './ShortcutList';
 import { ShortcutOptions } from './ShortcutOptions';
 import { ShortcutRow } from './ShortcutRow';
 import { useLaunchShortcut } from './useLaunchShortcut';
@@ -71,7 +72,7 @@ export function ShortcutsScreen() {
   const { entries, storedQuery } = useShortcutEntries();
   const availabilities = useShortcutAvailabilities();
   const { launchShortcut, launchDialog } = useLaunchShortcut();
-  const listRef = useRef<ShortcutListRef>(null);
+  const listRef = useRef<VirtualListRef>(null);
   const [searchText, setSearchText] = useState('');
   const [selectedEntry, setSelectedEntry] = useState<ShortcutEntry | null>(null);
 
@@ -84,7 +85,7 @@ export function ShortcutsScreen() {
 
   function changeSearchText(text: string) {
     setSearchText(text);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToTop();
   }
 
   function openNewShortcut() {

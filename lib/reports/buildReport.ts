@@ -17,7 +17,7 @@ export interface ReportSources extends Omit<ReportDraft, 'runIds'> {
   findings: readonly Finding[];
 }
 
-/** The finding of a stress test that stopped for heat quotes the battery's or a sensor's temperature. */
+/** The critical finding of a stress test quotes the temperature or thermal status that stopped it. */
 function getRevealedSections({ id, severity, section }: Finding): ReportSection[] {
   return id === 'stress-test' && severity === 'critical' ? [section, 'battery', 'temperatures'] : [section];
 }
