@@ -17,7 +17,11 @@ const LOAD_METHOD_TEXTS: Record<LoadMethod, { title: string; subtitle: string }>
 export function DataSourcesScreen() {
   const probe = useDataSources();
   return (
-    <Page title="Data sources" subtitle={probe ? 'Where each number comes from' : 'Checking this phone…'} isPushed>
+    <Page
+      title="Data sources"
+      subtitle={probe ? 'Where each number comes from' : 'Checking this phone…'}
+      isPushed
+    >
       {probe ? (
         <Columns>
           <>
@@ -33,7 +37,13 @@ export function DataSourcesScreen() {
                     key={title}
                     title={title}
                     subtitle={origin}
-                    trailing={isAvailable ? <Badge label="Available" tone="success" hasDot /> : <Badge label="Not available" />}
+                    trailing={
+                      isAvailable ? (
+                        <Badge label="Available" tone="success" hasDot />
+                      ) : (
+                        <Badge label="Not available" />
+                      )
+                    }
                   />
                 ))}
               </RowGroup>

@@ -16,7 +16,11 @@ export function IgnoredZones({ usedZoneCount, ignoredZones }: IgnoredZonesProps)
           icon="thermometer"
           tone="temps"
           title={hasZones ? `${usedZoneCount} used, ${ignoredZones.length} ignored` : 'Not available'}
-          subtitle={hasZones ? 'Phones list other values among their sensors. CoreGauge shows only real temperatures.' : 'This phone doesn’t let apps read its sensors.'}
+          subtitle={
+            hasZones
+              ? 'Phones list other values among their sensors. CoreGauge shows only real temperatures.'
+              : 'This phone doesn’t let apps read its sensors.'
+          }
         />
         {ignoredZones.map(({ id, sensor, reason }) => (
           <ListRow key={id} title={sensor} subtitle={IGNORE_REASON_LABELS[reason]} />
