@@ -13,3 +13,10 @@ export async function openShortcutOptions(title: string) {
   await fillField('Search shortcuts', title);
   await pressButton(`Options for ${title}`);
 }
+
+export async function addShortcut(title: string) {
+  await pressButton('Add shortcut');
+  await fillField('Title', title);
+  await fillField('Intent action', 'android.intent.action.SHOW_ALARMS');
+  await pressButton('Save');
+}

@@ -2,7 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { pressButton } from '@/test/pressButton';
 import { advanceTime, renderApp } from '@/test/renderApp';
-import { fillField, openShortcutOptions } from '@/test/shortcutActions';
+import { addShortcut, fillField, openShortcutOptions } from '@/test/shortcutActions';
 
 const renderShortcuts = (...scenarios: string[]) => renderApp({ initialUrl: '/shortcuts', scenarios });
 const searchShortcuts = (text: string) => fillField('Search shortcuts', text);
@@ -133,9 +133,20 @@ describe('when the database cannot be opened', () => {
 it('lists a shortcut that was added during a search for something else', async () => {
   await renderShortcuts();
   await searchShortcuts('teleport');
-  await pressButton('Add shortcut');
-  await fillField('Title', 'My alarms');
-  await fillField('Intent action', 'android.intent.action.SHOW_ALARMS');
-  await pressButton('Save');
+  await addShortcut('My alarms');
+  expect(screen.getByRole('button', { name: /^My alarms/ })).toBeOnTheScreen();
+});
+
+it('lists a shortcut that was saved before the list had loaded', async () => {
+  let releaseDatabase = () => {};
+  const databaseReleased = new Promise<void>((resolve) => (releaseDatabase = resolve));
+  await renderApp({
+    initialUrl: '/shortcuts',
+    prepare: async ({ services }) => void services.database.runTransaction(() => databaseReleased),
+  });
+  await addShortcut('My alarms');
+  releaseDatabase();
+  await advanceTime(50);
+  await advanceTime(50);
   expect(screen.getByRole('button', { name: /^My alarms/ })).toBeOnTheScreen();
 });

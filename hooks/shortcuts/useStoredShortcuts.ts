@@ -31,6 +31,8 @@ export function useWriteShortcuts() {
   const queryClient = useQueryClient();
   return async function writeShortcuts(write: ShortcutWrite) {
     await write(shortcuts);
+    // Invalidation alone would keep a first load that is still in flight and has missed the write.
+    await queryClient.cancelQueries({ queryKey: STORED_QUERY_KEY });
     await queryClient.invalidateQueries({ queryKey: STORED_QUERY_KEY });
     void queryClient.invalidateQueries({ queryKey: DEVICE_QUERY_KEY });
   };

@@ -2,14 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { pressButton } from '@/test/pressButton';
 import { renderApp } from '@/test/renderApp';
-import { fillField, openShortcutOptions } from '@/test/shortcutActions';
-
-async function addShortcut(title: string) {
-  await pressButton('Add shortcut');
-  await fillField('Title', title);
-  await fillField('Intent action', 'android.intent.action.SHOW_ALARMS');
-  await pressButton('Save');
-}
+import { addShortcut, fillField, openShortcutOptions } from '@/test/shortcutActions';
 
 it('lists an added shortcut', async () => {
   await renderApp({ initialUrl: '/shortcuts' });
