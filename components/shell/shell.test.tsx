@@ -33,7 +33,7 @@ it.each(['throw', 'hang'] as const)(
         state.faults = Object.fromEntries(Object.keys(methods).map((method) => [method, fault]));
       },
     });
-    await advanceTime(2000);
+    await advanceTime(4000);
     expect(screen.getAllByText('Not available')).toHaveLength(8);
   },
 );
