@@ -10,7 +10,8 @@ defineFlow('adds, renames and deletes a custom shortcut', { path: '/shortcuts' }
   await getButton(page, 'Choose an app').click();
   await getButton(page, /^Notes/).click();
   await getButton(page, 'Try it').click();
-  await page.getByText('Demo phone opened com.example.notes').waitFor();
+  // The toast slides in across Save. A trial click waits until it has stopped moving.
+  await page.getByText('Demo phone opened com.example.notes').click({ trial: true });
   await getButton(page, 'Save').click();
 
   await getButton(page, 'Options for Notes').click();
