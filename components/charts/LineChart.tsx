@@ -2,10 +2,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Line } from 'react-native-svg';
 
 import { AppText } from '@/components/ui';
-import { SPACING, TEXT_STYLES } from '@/constants/design';
+import { SPACING } from '@/constants/design';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getAxisRange, getExtent, getPlotY } from './geometry';
 
+import { GridLines, ValueAxis } from './axes';
 import type { ChartMarker, ChartSeries } from './chartTypes';
 import { Legend } from './Legend';
 import { PlotCanvas } from './PlotCanvas';
@@ -59,16 +60,12 @@ export function LineChart({
   limit,
   height = 80,
 }: LineChartProps) {
-  const { colors, tones } = useTheme();
-  const axisStyle = { width: AXIS_WIDTH * useWindowDimensions().fontScale };
+  const { tones } = useTheme();
+  const axisWidth = AXIS_WIDTH * useWindowDimensions().fontScale;
   const [width, handleLayout] = useLayoutWidth();
   const range = getAxisRange([...series.flatMap(({ values }) => values), ...rangeIncludes, limit ?? null]);
-  const ticks = [range.max, (range.min + range.max) / 2, range.min];
   const lastIndex = Math.max(0, (series[0]?.values.length ?? 0) - 1);
-  const getHorizontalLine = (value: number) => {
-    const y = getPlotY(value, range, height);
-    return { x1: 0, x2: width, y1: y, y2: y };
-  };
+  const limitY = limit === undefined ? null : getPlotY(limit, range, height);
 
   return (
     <View
@@ -80,9 +77,7 @@ export function LineChart({
       <View style={styles.row}>
         <View onLayout={handleLayout} style={[styles.plot, { height }]}>
           <PlotCanvas width={width} height={height}>
-            {ticks.map((tick, index) => (
-              <Line key={index} {...getHorizontalLine(tick)} stroke={colors.border} />
-            ))}
+            <GridLines width={width} height={height} />
             {series.map(({ label, values, color }) => (
               <SeriesShape
                 key={label}
@@ -93,8 +88,15 @@ export function LineChart({
                 height={height}
               />
             ))}
-            {limit !== undefined && (
-              <Line {...getHorizontalLine(limit)} stroke={tones.danger} strokeDasharray={DASH_PATTERN} />
+            {limitY !== null && (
+              <Line
+                x1={0}
+                x2={width}
+                y1={limitY}
+                y2={limitY}
+                stroke={tones.danger}
+                strokeDasharray={DASH_PATTERN}
+              />
             )}
             {markers.map(({ fraction, color }, index) => (
               <Line
@@ -113,13 +115,7 @@ export function LineChart({
           )}
           <TouchReadout series={series} width={width} formatValue={formatValue} formatTime={formatTime} />
         </View>
-        <View style={[styles.ticks, axisStyle]}>
-          {ticks.map((tick, index) => (
-            <AppText key={index} variant="meta" isMuted numberOfLines={1}>
-              {String(Number(tick.toPrecision(6))).replace('-', '−')}
-            </AppText>
-          ))}
-        </View>
+        <ValueAxis min={range.min} max={range.max} width={axisWidth} />
       </View>
       <View style={styles.row}>
         <View style={styles.timeAxis}>
@@ -130,7 +126,7 @@ export function LineChart({
             {formatTime(lastIndex)}
           </AppText>
         </View>
-        <AppText variant="meta" isMuted style={[styles.unit, axisStyle]}>
+        <AppText variant="meta" isMuted style={[styles.unit, { width: axisWidth }]}>
           {unit}
         </AppText>
       </View>
@@ -143,11 +139,6 @@ const styles = StyleSheet.create({
   chart: { gap: 6, paddingTop: SPACING.xs },
   row: { flexDirection: 'row', gap: 2 },
   plot: { flex: 1 },
-  ticks: {
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    marginVertical: -TEXT_STYLES.meta.lineHeight / 2,
-  },
   timeAxis: { flex: 1, flexDirection: 'row', justifyContent: 'space-between' },
   unit: { textAlign: 'right' },
   markerLabel: { position: 'absolute', bottom: SPACING.xs, paddingHorizontal: SPACING.xs },

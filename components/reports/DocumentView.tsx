@@ -1,6 +1,6 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText, IconTile } from '@/components/ui';
+import { AppText, IconTile, VirtualList } from '@/components/ui';
 import { SPACING } from '@/constants/design';
 import type { DocumentSection, ReportDocument } from '@/lib/reports/document/model';
 
@@ -25,7 +25,7 @@ export function DocumentView({ reportDocument }: { reportDocument: ReportDocumen
     section.cards.map((card) => ({ section, card })),
   );
   return (
-    <FlatList
+    <VirtualList
       data={items}
       ListHeaderComponent={<DocumentHeader {...reportDocument} />}
       renderItem={({ item: { section, card } }) => (

@@ -44,6 +44,8 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   card: {
+    // A toast must not take a tap that is meant for the control under it.
+    pointerEvents: 'none',
     maxWidth: '88%',
     flexDirection: 'row',
     alignItems: 'center',
