@@ -20,10 +20,14 @@ export function showToast(message: string, tone: ToastTone = 'success') {
 }
 
 function ToastCard({ tone, message }: { tone: ToastTone; message?: string }) {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   if (!message) return null;
   return (
-    <Card role="alert" aria-live="polite" style={styles.card}>
+    <Card
+      role="alert"
+      aria-live="polite"
+      style={[styles.card, { backgroundColor: colors.secondaryButton, borderColor: tones[tone] }]}
+    >
       <Icon name={STATUS_ICONS[tone]} color={tones[tone]} />
       <AppText variant="label" style={styles.message}>
         {message}
