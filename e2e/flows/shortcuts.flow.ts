@@ -10,8 +10,7 @@ defineFlow('adds, renames and deletes a custom shortcut', { path: '/shortcuts' }
   await getButton(page, 'Choose an app').click();
   await getButton(page, /^Notes/).click();
   await getButton(page, 'Try it').click();
-  // The toast slides in across Save. A trial click waits until it has stopped moving.
-  await page.getByText('Demo phone opened com.example.notes').click({ trial: true });
+  await page.getByText('Demo phone opened com.example.notes').waitFor();
   await getButton(page, 'Save').click();
 
   await getButton(page, 'Options for Notes').click();

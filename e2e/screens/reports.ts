@@ -11,12 +11,19 @@ const LIST = { path: '/reports' };
 const BUILDER = { path: '/reports/new', scenario: 'populated' };
 const VIEWER = { path: `/reports/${createSampleReportId(0)}`, scenario: 'populated' };
 
+const MAX_SCROLL_STEPS = 60;
+
+/** The viewer mounts only the visible cards, so it scrolls until the heading exists. */
 function scrollToHeading(name: string | RegExp) {
-  return (page: Page) =>
-    page
-      .getByRole('heading', { name, exact: true })
-      .first()
-      .evaluate((heading) => heading.scrollIntoView());
+  return async (page: Page) => {
+    const heading = page.getByRole('heading', { name, exact: true }).first();
+    await page.mouse.move(200, 300);
+    for (let step = 0; step < MAX_SCROLL_STEPS && (await heading.count()) === 0; step += 1) {
+      await page.mouse.wheel(0, 400);
+      await page.waitForTimeout(200);
+    }
+    await heading.evaluate((element) => element.scrollIntoView());
+  };
 }
 
 export const SCREEN_STATES: ScreenState[] = [
