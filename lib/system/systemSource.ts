@@ -21,10 +21,7 @@ export interface SystemSource {
   readBattery(): Promise<Snapshot['battery']>;
   readDisplay(): Promise<Snapshot['display']>;
   readStorage(): Promise<Snapshot['storage']>;
-  /** Takes 1 s. */
-  readStorageActivity(): Promise<Snapshot['storageActivity']>;
   readTemps(): Promise<Snapshot['temps']>;
-  readThermalStatus(): Promise<Snapshot['thermalStatus']>;
   /** Takes about 2 s where the traffic counters are readable. */
   readNetwork(): Promise<Snapshot['net']>;
   readSystem(): Promise<Snapshot['system']>;

@@ -5,9 +5,8 @@ import type { DeviceModule } from '@/lib/system/deviceModule';
 import { TRAFFIC_WINDOW_MS } from '@/lib/system/network';
 import { CPUINFO_PATH } from '@/lib/system/paths';
 import { resolveWithin } from '@/lib/system/resolveWithin';
-import { createSystemSource } from '@/services/system/systemSource';
+import { createSystemSource, READ_TIMEOUT_MS } from '@/services/system/systemSource';
 
-const READ_TIMEOUT_MS = 3000;
 const SAMPLE_DELAY_MS = TRAFFIC_WINDOW_MS + 100;
 
 /** Wraps `device` so that each raw result is also written to the sample that was current at the call. */

@@ -9,7 +9,7 @@ import type { CalibrationRepository } from './calibrationRepository';
 import { createSectionReadersFactory } from './sectionReaders';
 import { createThermalReader } from './thermalReader';
 
-const READ_TIMEOUT_MS = 3000;
+export const READ_TIMEOUT_MS = 3000;
 const RATE_WINDOW_MS = 1000;
 /** A timer can fire slightly early by the monotonic clock, which would leave the traffic window too short. */
 const TIMER_MARGIN_MS = 50;
@@ -63,9 +63,7 @@ export function createSystemSource(
     readBattery: () => readSection('battery'),
     readDisplay: () => readSection('display'),
     readStorage: () => readSection('storage'),
-    readStorageActivity: () => readSection('storageActivity'),
     readTemps: () => readSection('temps'),
-    readThermalStatus: () => readSection('thermalStatus'),
     readNetwork: () => readSection('net'),
     readSystem: () => readSection('system'),
     readSnapshot: async () => ({ takenAt: getIsoTimestamp(clock), ...(await readSections()) }),
