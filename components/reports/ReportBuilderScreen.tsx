@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { Page, SkeletonRows, UnavailableState } from '@/components/ui';
 import { usePreselectedRuns } from '@/hooks/reports/usePreselectedRuns';
-import { normalizeSections, REPORT_SECTIONS } from '@/lib/reports/sections';
+import { normaliseSections, REPORT_SECTIONS } from '@/lib/reports/sections';
 
 import { BUILDER_TITLE, ReportForm } from './ReportForm';
 
@@ -10,7 +10,7 @@ import { BUILDER_TITLE, ReportForm } from './ReportForm';
 export function ReportBuilderScreen() {
   const params = useLocalSearchParams<{ runId?: string; sections?: string }>();
   const { data: preselectedRuns, isError, refetch } = usePreselectedRuns(params.runId);
-  const requestedSections = normalizeSections(String(params.sections).split(','));
+  const requestedSections = normaliseSections(String(params.sections).split(','));
 
   if (preselectedRuns) {
     const initialSections = requestedSections.length > 0 ? requestedSections : [...REPORT_SECTIONS];

@@ -7,7 +7,7 @@ import { createRun } from '@/test/createRun';
 import versionOneReport from '@/test/fixtures/report-version-1.json';
 
 import { readReportFile } from './readReportFile';
-import { MAX_REPORT_RUNS, reportSchema, serializeReport } from './report';
+import { MAX_REPORT_RUNS, reportSchema, serialiseReport } from './report';
 
 const { runs, tests, findings } = reportSchema.parse(versionOneReport);
 
@@ -68,6 +68,6 @@ test('the largest report that can be built is accepted by the importer', async (
   const curve = Array(MAX_CURVE_POINTS).fill(1 / 300_000);
   const curves = { intervalS: 10, tempC: curve, batteryTempC: curve, freqMHz: curve, operationsPerS: curve };
   const longRuns = Array.from({ length: MAX_REPORT_RUNS }, () => createRun({ kind: 'stress', curves }));
-  const file = createPickedFile(serializeReport(createReport({ runs: longRuns })));
+  const file = createPickedFile(serialiseReport(createReport({ runs: longRuns })));
   expect((await readReportFile(file)).isValid).toBe(true);
 });

@@ -7,7 +7,7 @@ import type { Snapshot } from '@/lib/system/snapshot';
 
 import { REPORT_VERSION } from './fileFormat';
 import { DEFAULT_TITLE, type Report, type ReportDraft, reportSchema } from './report';
-import { normalizeSections, type ReportSection, SNAPSHOT_KEY_OWNERS } from './sections';
+import { normaliseSections, type ReportSection, SNAPSHOT_KEY_OWNERS } from './sections';
 
 export interface ReportSources extends Omit<ReportDraft, 'runIds'> {
   id: string;
@@ -42,7 +42,7 @@ export function buildReport({
     title: title.trim() || DEFAULT_TITLE,
     note,
     createdAt: snapshot.takenAt,
-    sections: normalizeSections(sections),
+    sections: normaliseSections(sections),
     deviceLabel: getDeviceLabel(snapshot.system),
     snapshot: { takenAt: snapshot.takenAt, ...Object.fromEntries(snapshotEntries) },
     findings: findings.filter((finding) =>

@@ -12,7 +12,7 @@ import { PROPERTY_OPTIONS } from '@/test/propertyOptions';
 import { createSqlJsDriver } from '@/test/sqlJsDriver';
 
 import { importReport } from './importReport';
-import { serializeReport } from './report';
+import { serialiseReport } from './report';
 
 const VERSION_ONE_JSON = JSON.stringify(versionOneReport);
 
@@ -42,7 +42,7 @@ test('this phone’s own report does not overwrite its runs', async () => {
   const store = await createStore();
   const ownRun = createRun({ score: 9000 });
   await store.runs.saveRun(ownRun);
-  await store.importContent(serializeReport(createReport({ runs: [{ ...ownRun, score: 1 }] })));
+  await store.importContent(serialiseReport(createReport({ runs: [{ ...ownRun, score: 1 }] })));
   expect(await store.runs.getRun(ownRun.id)).toMatchObject({ score: 9000, imported: false });
 });
 
@@ -110,7 +110,7 @@ test('export and then import preserves every run', async () => {
 
   await fc.assert(
     fc.asyncProperty(fc.array(run, { maxLength: 5 }), async (runs) => {
-      await store.importContent(serializeReport(createReport({ runs })));
+      await store.importContent(serialiseReport(createReport({ runs })));
       for (const exportedRun of runs) {
         expect(await store.runs.getRun(exportedRun.id)).toEqual({ ...exportedRun, imported: true });
       }

@@ -48,7 +48,7 @@ export interface SavedReport {
   json: string;
 }
 
-export function serializeReport(report: Report): string {
+export function serialiseReport(report: Report): string {
   return `${JSON.stringify(report, null, 2)}\n`;
 }
 

@@ -40,7 +40,7 @@ export const SNAPSHOT_KEY_OWNERS: Record<SectionName, ReportSection> = {
 };
 
 /** The known sections among `names`, once each and in document order. */
-export function normalizeSections(names: readonly string[]): ReportSection[] {
+export function normaliseSections(names: readonly string[]): ReportSection[] {
   return REPORT_SECTIONS.filter((section) => names.includes(section));
 }
 

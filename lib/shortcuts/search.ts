@@ -2,7 +2,7 @@
 const BASE_LETTERS: Record<string, string> = { đ: 'd', ı: 'i', ł: 'l', ø: 'o', ß: 'ss', ς: 'σ' };
 
 /** Removes case, accents, hyphens and apostrophes, so that "wifi" matches "Wi-Fi". */
-function normalizeText(text: string): string {
+function normaliseSearchText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
@@ -12,9 +12,9 @@ function normalizeText(text: string): string {
 
 /** Normalizes `items` once. The returned function keeps, in order, those that contain every word of `query`. */
 export function createSearch<Item>(items: readonly Item[], getSearchText: (item: Item) => string) {
-  const indexedItems = items.map((item) => ({ item, text: normalizeText(getSearchText(item)) }));
+  const indexedItems = items.map((item) => ({ item, text: normaliseSearchText(getSearchText(item)) }));
   return function searchItems(query: string): Item[] {
-    const words = normalizeText(query).split(/\s+/);
+    const words = normaliseSearchText(query).split(/\s+/);
     return indexedItems
       .filter(({ text }) => words.every((word) => text.includes(word)))
       .map(({ item }) => item);

@@ -3,9 +3,9 @@ import {
   type Report,
   type ReportSummary,
   type SavedReport,
-  serializeReport,
+  serialiseReport,
 } from '@/lib/reports/report';
-import { normalizeSections } from '@/lib/reports/sections';
+import { normaliseSections } from '@/lib/reports/sections';
 import type { Database } from '@/services/database/database';
 
 export interface ReportRepository {
@@ -25,7 +25,7 @@ export function createReportRepository(database: Database): ReportRepository {
       await database.executeStatement(
         `INSERT INTO reports (id, title, created_at, sections, json) VALUES (?, ?, ?, ?, ?)
          ON CONFLICT (id) DO NOTHING`,
-        [report.id, report.title, report.createdAt, report.sections.join(','), serializeReport(report)],
+        [report.id, report.title, report.createdAt, report.sections.join(','), serialiseReport(report)],
       );
     },
 
@@ -33,7 +33,7 @@ export function createReportRepository(database: Database): ReportRepository {
       const rows = await database.queryRows<SummaryRow>(
         'SELECT id, title, created_at AS createdAt, sections FROM reports ORDER BY created_at DESC, rowid DESC',
       );
-      return rows.map((row) => ({ ...row, sections: normalizeSections(row.sections.split(',')) }));
+      return rows.map((row) => ({ ...row, sections: normaliseSections(row.sections.split(',')) }));
     },
 
     async getSavedReport(id) {

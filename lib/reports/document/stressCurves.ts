@@ -7,7 +7,7 @@ import { getSensorGroupLabel } from '@/lib/system/labels';
 import type { DocumentCurve } from './model';
 
 /** Empty when `curve` has no value. */
-function summarizeCurve(curve: Omit<DocumentCurve, 'summary'>): DocumentCurve[] {
+function summariseCurve(curve: Omit<DocumentCurve, 'summary'>): DocumentCurve[] {
   const values = curve.values.filter((value) => value !== null);
   if (values.length === 0) return [];
   const summary = `${formatInteger(Math.min(...values))} to ${formatInteger(Math.max(...values))} ${curve.unit}`;
@@ -21,7 +21,7 @@ export function getStressCurves(
   if (kind !== 'stress' || !curves) return [];
   const { intervalS } = curves;
   return [
-    ...summarizeCurve({
+    ...summariseCurve({
       title: 'Share of peak speed',
       tone: 'cpu',
       unit: '%',
@@ -29,7 +29,7 @@ export function getStressCurves(
       intervalS,
       rangeIncludes: [0, 100],
     }),
-    ...summarizeCurve({
+    ...summariseCurve({
       title: tempGroup ? `${getSensorGroupLabel(tempGroup)} temperature` : 'Temperature',
       tone: 'temps',
       unit: `°${tempUnit}`,
