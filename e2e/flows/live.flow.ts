@@ -37,7 +37,8 @@ defineFlow(
   { path: '/monitor', scenario: 'many-sensors' },
   async (page) => {
     await page.getByRole('heading', { name: 'CPU load' }).hover();
-    for (let step = 0; step < 100 && !(await page.getByText('sys-therm-9').isVisible()); step += 1) {
+    // Always to the end: during a fast scroll the list can mount the last card ahead of time and recycle it.
+    for (let step = 0; step < 30; step += 1) {
       await page.mouse.wheel(0, 1500);
       await page.waitForTimeout(100);
     }
